@@ -1,0 +1,4 @@
+module.exports = {
+  projects: [...require('./test/jest/nodeProjects')],
+  testTimeout: 60_000,
+};
