@@ -1,0 +1,46 @@
+const MB = 1024 * 1024;
+
+/** Every stated limit. docs/limits.md lists them for users. */
+export const LIMITS = {
+  priceCents: 10_000_000 * 100,
+  mileage: 2_000_000,
+  earliestYear: 1886,
+  latestYear: 2100,
+  shortText: 120,
+  stockNumber: 40,
+  description: 4_000,
+  features: 300,
+  featureLength: 200,
+  doors: 10,
+  seats: 99,
+  searchLength: 200,
+  pageSize: 30,
+  largestPage: 500,
+
+  photosPerVehicle: 30,
+  photoEdge: 1_600,
+  photoQuality: 0.8,
+  photoBytes: 25 * MB,
+  photoRetries: 3,
+
+  generatedWords: 150,
+
+  email: 254,
+  leadMessage: 20_000,
+  note: 4_000,
+
+  shortestPassword: 12,
+  longestPassword: 200,
+
+  requestBytes: MB / 4,
+  idempotencyKey: 200,
+} as const;
+
+export interface Rate {
+  count: number;
+  seconds: number;
+}
+
+export const RATES = {
+  descriptionsPerDealership: { count: 60, seconds: 3_600 },
+} as const satisfies Record<string, Rate>;
