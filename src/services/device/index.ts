@@ -1,0 +1,7 @@
+export type * from './device';
+export * from './DeviceProvider';
+export * from './links';
+export type * from './photos';
+export * from './pixels';
+export type * from './secureStorage';
+export type * from './views';

@@ -1,0 +1,109 @@
+import { randomBytes } from 'node:crypto';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { Image, View } from 'react-native';
+import {
+  APP_LINK_PREFIX,
+  type Device,
+  type Frame,
+  type ViewfinderProps,
+} from '../../src/services/device';
+import { createMemorySecureStorage } from './memorySecureStorage';
+
+const DEFAULT_SCRIPT = {
+  initialLink: null as string | null,
+  /** Schemes that no app takes, such as "tel". */
+  missingApps: [] as string[],
+  cameraAllowed: true,
+  hasCamera: true,
+  frame: { width: 8, height: 8, pixels: new Uint8ClampedArray(64) } as Frame,
+  /** How many photos the user picks, or what happens instead. */
+  library: 1 as number | 'cancelled' | 'denied',
+};
+
+/** A device for Jest. `script` may be changed at any time. */
+export function createTestDevice(given: Partial<typeof DEFAULT_SCRIPT> = {}) {
+  const script = { ...DEFAULT_SCRIPT, ...given };
+  const openedLinks: string[] = [];
+  const linkListeners = new Set<(url: string) => void>();
+  const files = new Set<string>();
+  let photosMade = 0;
+
+  function makePhoto() {
+    const file = `photo-${++photosMade}.jpg`;
+    files.add(file);
+    return file;
+  }
+
+  function Viewfinder({ ref, onReady, onUnavailable }: ViewfinderProps) {
+    const start = useEffectEvent(() =>
+      script.hasCamera ? onReady({ hasTorch: true }) : onUnavailable(),
+    );
+    useEffect(() => {
+      start();
+    }, []);
+    useImperativeHandle(ref, () => ({
+      takePhoto: async () => makePhoto(),
+      grabFrame: async () => script.frame,
+    }));
+    return <View testID="viewfinder" />;
+  }
+
+  const device = {
+    secureStorage: createMemorySecureStorage(),
+    links: {
+      async open(url) {
+        if (script.missingApps.some(app => url.startsWith(`${app}:`))) {
+          throw new Error('No app opens this link');
+        }
+        openedLinks.push(url);
+      },
+      async openSettings() {
+        openedLinks.push('app-settings:');
+      },
+      initial: async () => script.initialLink,
+      subscribe(listener) {
+        linkListeners.add(listener);
+        return () => linkListeners.delete(listener);
+      },
+      signInReturnUrl: `${APP_LINK_PREFIX}sign-in`,
+    },
+    randomBytes: length => new Uint8Array(randomBytes(length)),
+    Gradient: View,
+    CachedImage: ({ uri, headers, ...props }) => (
+      <Image testID="cached-image" source={{ uri, headers }} {...props} />
+    ),
+    clearImageCache: jest.fn(async () => {}),
+    camera: {
+      hasPermission: async () => script.cameraAllowed,
+      requestPermission: async () => script.cameraAllowed,
+      Viewfinder,
+    },
+    photoLibrary: {
+      async pick(limit) {
+        if (typeof script.library === 'string') {
+          return { outcome: script.library };
+        }
+        const length = Math.min(script.library, limit);
+        const picked = Array.from({ length }, makePhoto);
+        return { outcome: 'picked', files: picked, unreadable: 0 };
+      },
+    },
+    photoFiles: {
+      list: async () => [...files],
+      uri: async file => `file:///photos/${file}`,
+      appendToForm: async (form, field, file) => form.append(field, file),
+      async remove(file) {
+        files.delete(file);
+      },
+    },
+  } satisfies Device;
+
+  return {
+    ...device,
+    script,
+    openedLinks,
+    files,
+    /** Delivers a link as if another app had opened it. */
+    receiveLink: (url: string) => linkListeners.forEach(hear => hear(url)),
+  };
+}
