@@ -1,0 +1,32 @@
+export const commonText = {
+  appName: 'Lotlight',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clearSearch: 'Clear search',
+  search: 'Search',
+  noMatches: 'Nothing matches that.',
+  loading: 'Loading',
+  retry: 'Try again',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  switchDealership: (name: string) => `${name}, switch dealership`,
+
+  noConnection: 'No connection',
+  readOnlyOffline: 'Edits are paused',
+  notSavedOffline: 'You’re offline. Nothing was saved.',
+  notConfirmed: 'The server didn’t answer. Try again in a moment.',
+  notLoadedOffline: 'This will load by itself once you’re back online.',
+  loadFailed: 'Couldn’t load this',
+  noPermission: "You don't have permission",
+  unexpected: 'Something went wrong. Please try again.',
+
+  crashTitle: 'This screen hit a problem',
+  crashMessage: 'Everything you saved is safe.',
+  goBack: 'Go back',
+
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you entered here hasn’t been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+} as const;

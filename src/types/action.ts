@@ -1,0 +1,7 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+export interface LabelledAction {
+  label: string;
+  onPress: () => unknown;
+  icon?: LucideIcon;
+}
