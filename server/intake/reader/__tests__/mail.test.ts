@@ -1,0 +1,137 @@
+import { adf, LABELLED } from '../../../../test/leads/messages';
+import { readMessage } from '../readMessage';
+import { composeMail } from './composeMail';
+
+const readText = async (text, type?) =>
+  (await readMessage(Buffer.from(text), type))[0];
+
+const readMail = async parts =>
+  readMessage(await composeMail(parts), 'message/rfc822');
+
+describe('ADF in an e-mail', () => {
+  const file = { filename: 'lead.adf', content: adf() };
+
+  test.each([
+    ['the body', { text: adf() }],
+    ['an HTML body', { html: adf() }],
+    ['an attachment', { text: 'See attached.', attachments: [file] }],
+    ['both the body and an attachment', { text: adf(), attachments: [file] }],
+    ['escaped HTML', { html: `<pre>${adf().replace(/</g, '&lt;')}</pre>` }],
+  ])('is found once in %s', async (_, parts) => {
+    expect(await readMail(parts)).toMatchObject([
+      { buyerName: 'Zoë Ibáñez', stock: '00731' },
+    ]);
+  });
+
+  test('is found in a mail forwarded as an attachment', async () => {
+    const content = await composeMail({ attachments: [file] });
+    const attachments = [
+      { filename: 'lead.eml', content, contentDisposition: 'attachment' },
+    ];
+    expect(await readMail({ text: 'FYI', attachments })).toMatchObject([
+      { buyerName: 'Zoë Ibáñez' },
+    ]);
+  });
+
+  test('is found in a whole mail that was posted as plain text', async () => {
+    const mail = await composeMail({ attachments: [file] });
+    expect((await readText(mail, 'text/plain')).buyerName).toBe('Zoë Ibáñez');
+  });
+});
+
+describe('labelled text', () => {
+  test.each([
+    ['as it is', text => text],
+    ['from Windows', text => text.replace(/\n/g, '\r\n')],
+    ['in a forward', text => text.replace(/^/gm, '> ')],
+    ['with bold labels', text => text.replace(/^([\w #-]{3,}:)/gm, '*$1*')],
+    ['with values below', text => text.replace(/(Name|Cell|VIN): /g, '$1:\n')],
+    ['as HTML', text => `<div>${text.replace(/\n/g, '<br>')}</div>`],
+  ])('is read %s', async (_, rewrite) => {
+    expect(await readText(rewrite(LABELLED))).toMatchObject({
+      buyerName: 'Omar Haddad',
+      buyerPhone: '512.555.0112',
+      buyerEmail: 'omar@example.com',
+      message: 'Does it tow?\nPS: I work nights.',
+      source: 'Wheels.example',
+      wanted: '2019 Dodge Durango GT',
+      vin: '1C4RDJDG2KC812376',
+      stock: '00731',
+    });
+  });
+
+  test('is read from a table', async () => {
+    const html =
+      '<style>td{}</style><table><tr><th>Name</th>\n<td>Ann Lo</td></tr><tr><th>Phone:</th><td><b>5125550142</b></td></tr></table>';
+    expect(await readMail({ html })).toMatchObject([
+      {
+        buyerName: 'Ann Lo',
+        buyerPhone: '5125550142',
+        source: 'Wheels Market',
+      },
+    ]);
+  });
+
+  test('is read from a web form', async () => {
+    const form = 'full_name=Ann+Lo&email=ann%40example.com&message=Hi%2C+you';
+    expect(
+      await readText(form, 'application/x-www-form-urlencoded'),
+    ).toMatchObject({
+      buyerName: 'Ann Lo',
+      buyerEmail: 'ann@example.com',
+      message: 'Hi, you',
+    });
+  });
+
+  test("keeps a trade-in's details apart from the wanted car's", async () => {
+    const text =
+      'Phone: 5125550142\n\nTrade-in:\nYear: 2011\nMake: Kia\n\nYear: 2019\nMake: Dodge';
+    expect(await readText(text)).toMatchObject({
+      wanted: '2019 Dodge',
+      tradeIn: '2011 Kia',
+    });
+  });
+
+  test('keeps the lines it does not know when there is no message', async () => {
+    const lead = await readText('Phone: 5125550142\nBest time: evenings');
+    expect(lead.message).toBe('Best time: evenings');
+  });
+});
+
+describe('other text', () => {
+  test("gives a call notice's number and source", async () => {
+    const text = 'Phone lead from Wheels. Caller Id: 5125550142, 2 minutes';
+    expect(await readText(text)).toMatchObject({
+      buyerPhone: '5125550142',
+      source: 'Wheels',
+      message: text,
+    });
+  });
+
+  test('takes someone who writes in their own words for the buyer', async () => {
+    const [lead] = await readMail({
+      from: 'Ann Lo <ann@example.com>',
+      subject: 'Stock #A17',
+      text: 'Call me on (512) 555-0142.',
+    });
+    expect(lead).toMatchObject({
+      buyerName: 'Ann Lo',
+      buyerEmail: 'ann@example.com',
+      buyerPhone: '(512) 555-0142',
+      buyerInferred: true,
+      stock: 'A17',
+      message: 'Stock #A17\n\nCall me on (512) 555-0142.',
+    });
+  });
+
+  test('takes no robot for the buyer, and names a file it cannot keep', async () => {
+    const attachments = [{ filename: 'offer.pdf', content: '%PDF' }];
+    const [lead] = await readMail({ text: 'See attached.', attachments });
+    expect(lead).toMatchObject({ buyerEmail: null, source: 'Wheels Market' });
+    expect(lead.message).toContain('offer.pdf');
+  });
+
+  test('finds nothing in a blank message', async () => {
+    expect(await readMessage(Buffer.from(' \r\n'))).toEqual([]);
+  });
+});
