@@ -34,6 +34,7 @@ export const LIMITS = {
 
   requestBytes: MB / 4,
   idempotencyKey: 200,
+  idempotencyDays: 30,
 } as const;
 
 export interface Rate {

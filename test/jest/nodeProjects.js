@@ -47,5 +47,7 @@ module.exports = [
     ...onNode,
     displayName: 'server',
     testMatch: ['<rootDir>/{server,dev,test}/**/*.test.ts'],
+    globalSetup: '<rootDir>/test/jest/createTemplate.ts',
+    globalTeardown: '<rootDir>/test/jest/dropTemplate.ts',
   },
 ];

@@ -1,0 +1,26 @@
+import { build } from 'esbuild';
+import { exitWithCause } from '../server/exit';
+import { dependencies } from '../server/package.json';
+import { serverPath } from '../server/paths';
+
+async function buildServer() {
+  await build({
+    entryPoints: {
+      main: serverPath('main.ts'),
+      admin: serverPath('admin/main.ts'),
+    },
+    outdir: serverPath('dist'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    sourcemap: true,
+    // domain/ is TypeScript, so it goes into the bundle; other packages stay installed.
+    external: [
+      '@lotlight/server',
+      ...Object.keys(dependencies).filter(name => name !== '@lotlight/domain'),
+    ],
+    logLevel: 'info',
+  });
+}
+
+buildServer().catch(exitWithCause);

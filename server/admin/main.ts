@@ -1,0 +1,4 @@
+import { exitWithCause } from '../exit';
+import { program } from './program';
+
+program.parseAsync().catch(exitWithCause);

@@ -1,0 +1,18 @@
+import { Command } from 'commander';
+
+const GROUPS: [name: string, description: string, commands: Command[]][] = [
+  ['dealership', 'Add dealerships and show their lead keys', []],
+  ['user', 'Add users', []],
+  ['member', 'Grant and revoke access to a dealership', []],
+  ['vehicles', 'Import and export a lot', []],
+  ['catalog', 'Extend the VIN tables', []],
+];
+
+export const program = new Command('admin')
+  .description("Lotlight's commands for operators. They need DATABASE_URL.")
+  .option('--json', 'print one JSON value and nothing else');
+
+for (const [name, description, commands] of GROUPS) {
+  const group = program.command(name).description(description);
+  commands.forEach(command => group.addCommand(command));
+}

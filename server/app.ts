@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
+import { notFound } from '@lotlight/domain/errors';
+import { LIMITS } from '@lotlight/domain/limits';
+import type { Context } from './context';
+import { enforceAccess } from './http/access';
+import { sendError, validateWithZod } from './http/errors';
+import { openApiOptions } from './http/openApi';
+import { operationRoutes } from './http/operations';
+import type { Routes } from './http/routes';
+
+const SUBJECTS: Routes[] = [operationRoutes];
+
+export function buildApp(context: Context): FastifyInstance {
+  const app = fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    // Fastify's own lines hold the URL, where keys and searches travel.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: context.settings.TRUST_PROXY ?? false,
+    bodyLimit: LIMITS.requestBytes,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validateWithZod);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw notFound('Route');
+  });
+
+  app.addHook('onRequest', (request, reply, done) => {
+    reply
+      .header('x-request-id', request.id)
+      .header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+        userId: request.caller?.userId,
+      },
+      'request',
+    );
+    done();
+  });
+
+  app.register(helmet);
+  app.register(swagger, openApiOptions);
+  app.register(async guarded => {
+    enforceAccess(guarded, context);
+    for (const routes of SUBJECTS) {
+      guarded.register(routes, context);
+    }
+  });
+  return app;
+}

@@ -1,0 +1,11 @@
+import type { AuthTables } from '../auth/tables';
+import type { DealershipTables } from '../dealerships/tables';
+import type { HttpTables } from '../http/tables';
+import type { LeadTables } from '../leads/tables';
+import type { VehicleTables } from '../vehicles/tables';
+
+export type Tables = AuthTables &
+  DealershipTables &
+  HttpTables &
+  LeadTables &
+  VehicleTables;

@@ -1,0 +1,14 @@
+import { pruneRetryKeys } from '../http/idempotency';
+import { pruneRateWindows } from '../http/rateLimit';
+import type { Job } from './queue';
+
+export const pruneJob: Job = {
+  name: 'prune',
+  schedule: '17 * * * *',
+  async run({ db }) {
+    await pruneRetryKeys(db);
+    await pruneRateWindows(db);
+  },
+};
+
+export const JOBS: Job[] = [pruneJob];

@@ -1,0 +1,51 @@
+create table vehicles (
+  id uuid primary key default gen_random_uuid(),
+  dealership_id uuid not null references dealerships,
+  vin text check (vin ~ '^[A-HJ-NPR-Z0-9]{17}$'),
+  chassis_number text,
+  stock_number text not null,
+  year smallint not null,
+  make text not null,
+  model text not null,
+  trim text not null default '',
+  specs jsonb not null,
+  features text[] not null default '{}',
+  price_cents integer not null check (price_cents >= 0),
+  mileage integer not null check (mileage >= 0),
+  exterior_color text not null default '',
+  interior_color text not null default '',
+  description text not null default '',
+  status text not null default 'available' check (status in ('available', 'pending', 'sold')),
+  sold_price_cents integer,
+  sold_at timestamptz(3),
+  photo_ids uuid[] not null default '{}',
+  in_stock_on date not null,
+  search_text text not null,
+  created_at timestamptz(3) not null default now(),
+  created_by uuid references users,
+  updated_at timestamptz(3) not null default now(),
+  removed_at timestamptz(3),
+  unique (dealership_id, id),
+  check ((status = 'sold') = (sold_at is not null)),
+  check ((status = 'sold') = (sold_price_cents is not null))
+);
+create unique index vehicles_vin on vehicles (dealership_id, vin) where removed_at is null;
+
+create table vehicle_events (
+  id bigint primary key generated always as identity,
+  dealership_id uuid not null,
+  vehicle_id uuid not null,
+  type text not null,
+  from_status text,
+  to_status text,
+  from_value integer,
+  to_value integer,
+  sold_price_cents integer,
+  sold_at timestamptz(3),
+  fields text[] not null default '{}',
+  imported boolean not null default false,
+  user_id uuid references users,
+  at timestamptz(3) not null default now(),
+  foreign key (dealership_id, vehicle_id) references vehicles (dealership_id, id)
+);
+create index on vehicle_events (vehicle_id, id);

@@ -1,0 +1,50 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { freePort, LOOPBACK } from '../../dev/listen';
+import { serverPath } from '../../server/paths';
+import { eventually } from './eventually';
+
+const runSource = (entry, args, environment) =>
+  spawn(process.execPath, ['--import', 'tsx', serverPath(entry), ...args], {
+    env: { PATH: process.env.PATH, ...environment },
+  });
+
+export async function runAdmin(environment, args, input = '') {
+  const child = runSource('admin/main.ts', args, environment);
+  child.stdin.end(input);
+  const [stdout, stderr, [code]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
+  return { stdout, stderr, code };
+}
+
+/** The server as its own process, once it is healthy. */
+export async function spawnServer(environment) {
+  const port = environment.PORT ?? String(await freePort());
+  const url = `http://${LOOPBACK}:${port}`;
+  const child = runSource('main.ts', [], { ...environment, PORT: port });
+  const exited = once(child, 'close');
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', chunk => (output += chunk));
+  }
+  await eventually(
+    async () => child.exitCode ?? (await fetch(`${url}/health`)),
+    90_000,
+  );
+  if (child.exitCode !== null) {
+    throw new Error(`The server did not start: ${output}`);
+  }
+  return {
+    url,
+    output: () => output,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      const [code] = await exited;
+      return code;
+    },
+  };
+}
