@@ -28,6 +28,11 @@ export const LIMITS = {
   email: 254,
   leadMessage: 20_000,
   note: 4_000,
+  intakeBytes: 2 * MB,
+  leadsPerMessage: 200,
+  mailConnections: 100,
+  redeliveryDays: 30,
+  liveStreamMinutes: 15,
 
   shortestPassword: 12,
   longestPassword: 200,
@@ -43,5 +48,6 @@ export interface Rate {
 }
 
 export const RATES = {
+  messagesPerDealership: { count: 600, seconds: 600 },
   descriptionsPerDealership: { count: 60, seconds: 3_600 },
 } as const satisfies Record<string, Rate>;

@@ -4,3 +4,6 @@ export interface LiveChange {
   /** The car, lead or user concerned; absent when many are. */
   id?: string;
 }
+
+/** A quiet stream still speaks this often, so that a dead one can be told. */
+export const LIVE_HEARTBEAT_SECONDS = 20;

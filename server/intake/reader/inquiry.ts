@@ -1,3 +1,4 @@
+import { isPhone } from '@lotlight/domain/leadBuyer';
 import { normalizeVin } from '@lotlight/domain/vin';
 
 /** One buyer's request, as read from a message. */
@@ -22,7 +23,6 @@ const NO_VALUE =
   /^(n\/a|none|null|undefined|unknown|not (specified|provided|available)|[-.\s]*)$/i;
 const EMAIL =
   /[\p{L}\p{N}_][\p{L}\p{N}._%+'=-]{0,63}@[\p{L}\p{N}.-]{1,180}\.\p{L}{2,24}/u;
-const SHORTEST_PHONE = 7;
 
 type Written = string | null | undefined;
 
@@ -54,8 +54,7 @@ export function emailIn(text: Written): string | null {
 /** The number as written, if it has enough digits to be one. */
 export function asPhone(text: Written): string | null {
   const phone = oneLine(text?.replace(/<tel:[^<>]*>/gi, ''));
-  const digits = phone?.replace(/\D/g, '') ?? '';
-  return digits.length >= SHORTEST_PHONE && /[1-9]/.test(digits) ? phone : null;
+  return phone && isPhone(phone) ? phone : null;
 }
 
 export function asVin(text: Written): string | null {
