@@ -21,9 +21,21 @@ export const LIMITS = {
   photoEdge: 1_600,
   photoQuality: 0.8,
   photoBytes: 25 * MB,
+  photoPixels: 64_000_000,
+  photosWaiting: 100,
   photoRetries: 3,
 
   generatedWords: 150,
+  generationSeconds: 18,
+  generationBytes: MB,
+
+  importBytes: 60 * MB,
+  importUnpackedBytes: 100 * MB,
+  importZipEntries: 2_000,
+  importRows: 50_000,
+  importColumns: 500,
+  importCells: 4_000_000,
+  importRowLength: 250_000,
 
   email: 254,
   leadMessage: 20_000,
@@ -50,4 +62,5 @@ export interface Rate {
 export const RATES = {
   messagesPerDealership: { count: 600, seconds: 600 },
   descriptionsPerDealership: { count: 60, seconds: 3_600 },
+  importsPerDealership: { count: 60, seconds: 3_600 },
 } as const satisfies Record<string, Rate>;
