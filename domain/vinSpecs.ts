@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { specsSchema } from './vehicle';
+import { SPEC_KEYS, specsSchema, UNKNOWN_SPECS, type Specs } from './vehicle';
 
 const names = z.array(z.string());
 const counts = z.array(z.int());
@@ -8,7 +8,7 @@ export const vinOptionSchema = z.object({
   model: z.string(),
   trim: z.string(),
   specs: specsSchema,
-  /** For a spec left null, the few values that the data still allows. */
+  /** Where the data allows a few values for a spec, those values. */
   choices: z
     .object({
       body: names,
@@ -22,6 +22,7 @@ export const vinOptionSchema = z.object({
     .partial(),
 });
 export type VinOption = z.infer<typeof vinOptionSchema>;
+export type SpecChoices = VinOption['choices'];
 
 export const vinSpecsSchema = z.object({
   year: z.int().nullable(),
@@ -29,3 +30,18 @@ export const vinSpecsSchema = z.object({
   options: z.array(vinOptionSchema),
 });
 export type VinSpecs = z.infer<typeof vinSpecsSchema>;
+
+/** The specs that hold whichever option is right, given the trim if known. */
+export function settledSpecs({ options }: VinSpecs, trim = ''): Specs {
+  const named = options.filter(
+    option => option.trim.toLowerCase() === trim.toLowerCase(),
+  );
+  const [first, ...others] = named.length > 0 ? named : options;
+  const specs = { ...(first?.specs ?? UNKNOWN_SPECS) };
+  for (const key of SPEC_KEYS) {
+    if (others.some(option => option.specs[key] !== specs[key])) {
+      specs[key] = null;
+    }
+  }
+  return specs;
+}

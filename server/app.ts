@@ -9,6 +9,7 @@ import fastify, {
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { notFound } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
+import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
 import { enforceAccess } from './http/access';
 import { sendError, validateWithZod } from './http/errors';
@@ -16,7 +17,7 @@ import { openApiOptions } from './http/openApi';
 import { operationRoutes } from './http/operations';
 import type { Routes } from './http/routes';
 
-const SUBJECTS: Routes[] = [operationRoutes];
+const SUBJECTS: Routes[] = [catalogRoutes, operationRoutes];
 
 export function buildApp(context: Context): FastifyInstance {
   const app = fastify({

@@ -1,11 +1,12 @@
 import { Command } from 'commander';
+import { loadEpaCommand } from '../catalog/commands';
 
 const GROUPS: [name: string, description: string, commands: Command[]][] = [
   ['dealership', 'Add dealerships and show their lead keys', []],
   ['user', 'Add users', []],
   ['member', 'Grant and revoke access to a dealership', []],
   ['vehicles', 'Import and export a lot', []],
-  ['catalog', 'Extend the VIN tables', []],
+  ['catalog', 'Extend the VIN tables', [loadEpaCommand]],
 ];
 
 export const program = new Command('admin')

@@ -1,4 +1,5 @@
 import { runMigrations } from 'graphile-worker';
+import { loadCatalog } from '../catalog/loadCatalog';
 import type { Context } from '../context';
 import { queueOptions } from '../jobs/queue';
 import { migrate } from './migrate';
@@ -11,6 +12,7 @@ export async function prepareDatabase(context: Context) {
     await turn.query("select pg_advisory_lock(hashtext('lotlight prepare'))");
     await migrate(context.db);
     await runMigrations(queueOptions(context));
+    await loadCatalog(turn);
   } finally {
     // Closing the connection frees the lock.
     turn.release(true);

@@ -1,0 +1,73 @@
+import { possibleModelYears, wmiOf } from '@lotlight/domain/vin';
+import type { VinSpecs } from '@lotlight/domain/vinSpecs';
+import type { Db } from '../db/connect';
+import { makeKey } from './decoder/builds';
+import { identify } from './decoder/identify';
+import { toOption, variantsOf } from './decoder/options';
+import { withSiblings } from './decoder/siblings';
+import { distinct, only } from './decoder/vocabulary';
+import { findBuilds, findSchemas, findSiblings } from './queries';
+
+async function readTables(db: Db, vins: string[]) {
+  const schemas = await findSchemas(
+    db,
+    distinct(vins.map(wmiOf)),
+    distinct(vins.flatMap(vin => possibleModelYears(vin))),
+  );
+  const cars = vins.map(vin => {
+    const wmi = wmiOf(vin);
+    return identify(
+      vin,
+      schemas.filter(schema => schema.wmi === wmi),
+    );
+  });
+  const lineups = await findBuilds(
+    db,
+    distinct(cars.map(car => makeKey(car.make ?? ''))),
+    distinct(cars.flatMap(car => car.year ?? [])),
+  );
+  return cars.map(car => {
+    const make = makeKey(car.make ?? '');
+    const lineup = lineups.find(
+      row => row.make === make && row.year === car.year,
+    );
+    return { ...car, variants: variantsOf(car, lineup?.builds ?? []) };
+  });
+}
+
+/** What the tables and a dealership's earlier cars say of one valid VIN. */
+export async function decodeVin(
+  db: Db,
+  dealershipId: string,
+  vin: string,
+): Promise<VinSpecs> {
+  const [[car], siblings] = await Promise.all([
+    readTables(db, [vin]),
+    findSiblings(db, dealershipId, vin),
+  ]);
+  return {
+    year: car?.year ?? null,
+    make: car?.make ?? only(distinct(siblings.map(({ make }) => make))),
+    options: withSiblings(car?.variants ?? [], siblings).map(toOption),
+  };
+}
+
+/** Small enough that other requests get their turn between two batches. */
+const BATCH = 100;
+
+/** What the tables say of many valid VINs. */
+export async function decodeVins(db: Db, vins: string[]) {
+  // In this order a batch shares its WMI and years, and so its schemas.
+  const queue = distinct(vins)
+    .map(vin => vin.slice(0, 3) + vin[9] + vin)
+    .sort()
+    .map(keyed => keyed.slice(4));
+  const decoded = new Map<string, VinSpecs>();
+  for (let start = 0; start < queue.length; start += BATCH) {
+    const cars = await readTables(db, queue.slice(start, start + BATCH));
+    for (const { vin, year, make, variants } of cars) {
+      decoded.set(vin, { year, make, options: variants.map(toOption) });
+    }
+  }
+  return decoded;
+}

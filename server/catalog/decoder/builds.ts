@@ -1,0 +1,133 @@
+import { doorsNamedIn, type Clues } from './clues';
+import type { Model } from './models';
+import { preferring, type Drive, type Fuel } from './vocabulary';
+
+/** One engine, transmission and drive in which the EPA tested a model. */
+export interface Build {
+  year: number;
+  make: string;
+  model: string;
+  baseModel: string;
+  body: string | null;
+  litres: number | null;
+  cylinders: number | null;
+  boost: 'Turbo' | 'Supercharged' | null;
+  fuel: Fuel;
+  transmission: string | null;
+  drives: Drive[];
+}
+
+const wordsOf = (name: string) => name.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
+
+const spelled = (name: string) => wordsOf(name.replace('&', 'and')).join('');
+
+/** The EPA listed Ram's trucks under Dodge for two more years. */
+export const makeKey = (make: string) =>
+  make === 'Ram' ? 'dodge' : (wordsOf(make)[0] ?? '');
+
+/** Whether whole words of `text` spell `name`: "F150 Pickup" has "F-150". */
+function mentions(text: string, name: string): boolean {
+  const wanted = spelled(name);
+  const words = wordsOf(text);
+  return words.some((_, start) => {
+    let run = '';
+    for (
+      let at = start;
+      at < words.length && run.length < wanted.length;
+      at++
+    ) {
+      run += words[at];
+    }
+    return run === wanted;
+  });
+}
+
+/** The names under which the EPA may list a trim, the most exact first. */
+function namesFor({ make, name, filedName }: Model, trim: string): string[] {
+  const designation = /^[A-Z]{0,3} ?\d{2,3}[a-z]?\b/i.exec(trim)?.[0];
+  const family = filedName.replace(make, '').replace('-Class', '').trim();
+  return [
+    designation &&
+      (/^\d/.test(designation) ? family + designation : designation),
+    filedName,
+    name,
+    family.split(' ')[0],
+  ].filter((candidate): candidate is string => Boolean(candidate));
+}
+
+/** Makers round 2,953 cc to 2.9 litres or to 3.0. */
+const LITRES_TOLERANCE = 0.11;
+
+const isElectrified = (fuel?: Fuel) => /Hybrid|Electric/.test(fuel ?? '');
+
+function fuelFits({ fuel }: Build, clues: Clues): boolean {
+  switch (clues.fuel) {
+    case undefined:
+    case 'Hybrid':
+      return true;
+    case 'Gasoline':
+    case 'Flex Fuel':
+      return /Gasoline|Flex|Hybrid/.test(fuel);
+    case 'Electric':
+    case 'Plug-in Hybrid':
+      return isElectrified(fuel);
+    default:
+      return fuel === clues.fuel;
+  }
+}
+
+const litresOff = (build: Build, { litres }: Clues) =>
+  litres ? Math.abs((build.litres ?? 0) - litres) : 0;
+
+const engineFits = (build: Build, clues: Clues) =>
+  litresOff(build, clues) < LITRES_TOLERANCE &&
+  (!clues.cylinders || build.cylinders === clues.cylinders) &&
+  fuelFits(build, clues);
+
+/** Weaker evidence, which chooses among builds but never rules out all. */
+const PREFERENCES: ((build: Build, clues: Clues) => boolean)[] = [
+  (build, clues) => litresOff(build, clues) < 0.051,
+  (build, { fuel, notHybrid }) =>
+    isElectrified(fuel)
+      ? isElectrified(build.fuel)
+      : !(notHybrid && isElectrified(build.fuel)),
+  (build, { fuel }) => fuel !== 'Plug-in Hybrid' || build.fuel === fuel,
+  (build, { fuel }) => fuel !== 'Flex Fuel' || !isElectrified(build.fuel),
+  (build, { drives }) => drives.some(drive => build.drives.includes(drive)),
+  (build, { turbo }) => turbo === (build.boost === 'Turbo'),
+  (build, { doors }) =>
+    (doorsNamedIn(build.model) ?? doors) === doors || !doors,
+  (build, { body }) => {
+    const named = /Convertible|Wagon|Coupe/.exec(build.model)?.[0];
+    return !body || !named || named === body;
+  },
+];
+
+/** The builds, out of a make's for one year, that this car can be. */
+export function possibleBuilds(
+  builds: Build[],
+  model: Model,
+  trim: string,
+  clues: Clues,
+): Build[] {
+  // The EPA tests few heavy trucks, and their light namesakes are no guide.
+  const heavy = /[2-5]500|HD$/.exec(model.name)?.[0];
+  const fitting = builds.filter(
+    build =>
+      engineFits(build, clues) && (!heavy || build.model.includes(heavy)),
+  );
+  for (const name of namesFor(model, trim)) {
+    const isFamily = (build: Build) =>
+      spelled(build.baseModel) === spelled(name);
+    const named = fitting.filter(
+      build => isFamily(build) || mentions(build.model, name),
+    );
+    if (named.length > 0) {
+      return PREFERENCES.reduce(
+        (left, prefers) => preferring(left, build => prefers(build, clues)),
+        preferring(named, isFamily),
+      );
+    }
+  }
+  return [];
+}

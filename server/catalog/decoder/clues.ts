@@ -1,0 +1,138 @@
+import { driveFromCodes } from './driveCodes';
+import type { Model } from './models';
+import type { Facts, Match } from './patterns';
+import type { Trim } from './trims';
+import {
+  distinct,
+  FOUR_DRIVEN,
+  translate,
+  TWO_DRIVEN,
+  type Drive,
+  type Fuel,
+  type Glossary,
+} from './vocabulary';
+
+/** What the VIN itself tells of one trim, in dealers' words. */
+export interface Clues {
+  body?: string;
+  doors?: number;
+  litres?: number;
+  cylinders?: number;
+  layout?: string;
+  turbo?: boolean;
+  fuel?: Fuel;
+  /** The maker marks its hybrids, and has not marked this car. */
+  notHybrid: boolean;
+  /** Empty when the VIN says nothing of the drive. */
+  drives: Drive[];
+}
+
+const BODIES: Glossary<string> = [
+  [/Pickup|\(SUT\)/, 'Pickup'],
+  [/\((SUV|CUV)\)/, 'SUV'],
+  [/^Sedan/, 'Sedan'],
+  [/^Hatchback/, 'Hatchback'],
+  [/^Convertible|^Roadster/, 'Convertible'],
+  [/Chassis Cab/, 'Chassis Cab'],
+  [/Cutaway/, 'Cutaway'],
+  [/Chassis$|Glider/, 'Chassis'],
+  [/^Bus/, 'Bus'],
+  [/^Step Van/, 'Step Van'],
+  [/^Truck-Tractor/, 'Tractor'],
+  [/^Incomplete/, ''],
+];
+
+const LAYOUTS: Glossary<string> = [
+  [/^V/, 'V'],
+  [/^In-Line/, 'I'],
+  [/boxer/, 'H'],
+  [/^W/, 'W'],
+  [/^Rotary/, 'Rotary'],
+];
+
+const HYBRID = /(?<!mild[ -])hybrid|\bF?HEV\b|\b\d{3}h\b/i;
+const PLUG_IN = /plug-?in|\bPHEV\b|\b(Energi|4xe)\b/i;
+
+const FUELS: Glossary<Fuel> = [
+  [/Hydrogen|Fuel Cell/, 'Hydrogen'],
+  [/Electric.*(Gasoline|Flex)|(Gasoline|Flex).*Electric/, 'Hybrid'],
+  [/^Diesel/, 'Diesel'],
+  [/^Electric/, 'Electric'],
+  [/Flexible|thanol/, 'Flex Fuel'],
+  [/Gasoline/, 'Gasoline'],
+  [/Natural Gas/, 'Natural Gas'],
+  [/propane/, 'Propane'],
+];
+
+const AWD_BADGE =
+  /xDrive|4-?MATIC|[ -]4-?M\b|quattro|4Motion|ALL4|\b\d{3}L?xi/i;
+
+const DRIVE_WORDS: Glossary<Drive[]> = [
+  [AWD_BADGE, ['AWD']],
+  [/AWD\b|All[ -]Wheel/i, ['AWD']],
+  [/\b(4WD|4x4)\b/i, FOUR_DRIVEN],
+  [/\b(2WD|4x2)\b|sDrive/i, TWO_DRIVEN],
+  [/\bFWD\b/i, ['FWD']],
+  [/\bRWD\b|eDrive\d/i, ['RWD']],
+];
+
+const DOOR_WORDS: Glossary<number> = [
+  [/(Crew|Mega|Double) Cab|\b[45][ -]?(Door|Dr)/i, 4],
+  [/(Regular|Single) Cab|\b2[ -]?(Door|Dr)/i, 2],
+];
+
+export const doorsNamedIn = (text: string) => translate(DOOR_WORDS, text);
+
+const numberIn = (values?: string[]) => Number(values?.[0]) || undefined;
+
+function fuelOf(facts: Facts, names: string): Fuel | undefined {
+  const words = [names, facts.engineModel?.[0], facts.engineNotes?.[0]].join(
+    ' ',
+  );
+  if (PLUG_IN.test(words)) {
+    return 'Plug-in Hybrid';
+  }
+  return HYBRID.test(words)
+    ? 'Hybrid'
+    : translate(FUELS, [facts.fuel?.[0], facts.secondFuel?.[0]].join(' '));
+}
+
+function drivesOf(names: string, { filing }: Match): Drive[] {
+  const named = DRIVE_WORDS.filter(([words]) => words.test(names));
+  if (named.length > 0) {
+    return distinct(named.flatMap(([, drives]) => drives));
+  }
+  const badgesItsAwd = filing.some(
+    ([, element, value]) => element === 'trim' && AWD_BADGE.test(value),
+  );
+  return badgesItsAwd ? TWO_DRIVEN : [];
+}
+
+export function cluesOf(
+  car: { vin: string; year: number; model: Model; trim: Trim },
+  match: Match,
+): Clues {
+  const { facts, filing } = match;
+  const names = `${facts.model?.[0]} ${car.trim.filedText}`;
+  const [filedBody] = facts.body ?? [];
+  const body = (translate(BODIES, filedBody) ?? filedBody) || undefined;
+  const cc = numberIn(facts.cc);
+  const doors = numberIn(facts.doors) ?? doorsNamedIn(names);
+  const drives = drivesOf(names, match);
+  return {
+    body,
+    // Some makers count the tailgate; dealers do not.
+    doors: doors === 5 ? 4 : doors,
+    litres: numberIn(facts.litres) ?? (cc && cc / 1000),
+    cylinders: numberIn(facts.cylinders),
+    layout: translate(LAYOUTS, facts.layout?.[0]),
+    turbo: facts.turbo && facts.turbo[0] === 'Yes',
+    fuel: fuelOf(facts, names),
+    notHybrid: filing.some(([, element, value]) =>
+      element === 'fuel' || element === 'secondFuel'
+        ? value === 'Electric'
+        : element === 'trim' && HYBRID.test(value),
+    ),
+    drives: drives.length > 0 ? drives : driveFromCodes(car),
+  };
+}

@@ -1,0 +1,4 @@
+import type { Drive } from './vocabulary';
+export function driveFromCodes(_: unknown): Drive[] {
+  return [];
+}

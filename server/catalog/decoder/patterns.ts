@@ -1,0 +1,101 @@
+/** The vPIC elements that we keep, with their ids there. */
+export const ELEMENT_IDS = {
+  model: 28,
+  trim: 38,
+  series: 34,
+  body: 5,
+  doors: 14,
+  cylinders: 9,
+  litres: 13,
+  cc: 11,
+  layout: 64,
+  turbo: 135,
+  engineModel: 18,
+  engineNotes: 129,
+  fuel: 24,
+  secondFuel: 66,
+} as const;
+
+export type Element = keyof typeof ELEMENT_IDS | 'make';
+
+/** Of two patterns in schemas that start together, the higher rank wins. */
+export type Pattern = [
+  key: string,
+  element: Element,
+  value: string,
+  rank: number,
+];
+
+/** One manufacturer's filing, for a WMI and a span of model years. */
+export interface Schema {
+  firstYear: number;
+  lastYear: number | null;
+  patterns: Pattern[];
+}
+
+/** Per element, the values that match a VIN, the prevailing one first. */
+export type Facts = Partial<Record<Element, string[]>>;
+
+function inSet(set: string, character: string): boolean {
+  for (let at = 0; at < set.length; at++) {
+    const isRange = set[at] === '-';
+    if (
+      isRange
+        ? set.charAt(at - 1) <= character && character <= set.charAt(at + 1)
+        : set[at] === character
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** A key is a prefix in which `*` is any character and `[A-C]` one of a set. */
+export function keyMatches(key: string, subject: string): boolean {
+  for (let at = 0, position = 0; at < key.length; at++, position++) {
+    const character = subject[position];
+    if (character === undefined) {
+      return false;
+    }
+    if (key[at] === '[') {
+      const end = key.indexOf(']', at);
+      if (end < 0 || !inSet(key.slice(at + 1, end), character)) {
+        return false;
+      }
+      at = end;
+    } else if (key[at] !== '*' && key[at] !== character) {
+      return false;
+    }
+  }
+  return true;
+}
+
+export const covers = (schema: Omit<Schema, 'patterns'>, year: number) =>
+  schema.firstYear <= year && year <= (schema.lastYear ?? year);
+
+export interface Match {
+  facts: Facts;
+  /** All that the model's filing says of any of its cars. */
+  filing: Pattern[];
+}
+
+/** NHTSA's own procedure: the latest schema wins, then the latest edit. */
+export function matchPatterns(vin: string, schemas: Schema[]): Match {
+  const subject = `${vin.slice(3, 8)}|${vin.slice(9)}`;
+  const hits = schemas
+    .flatMap(schema =>
+      schema.patterns
+        .filter(pattern => keyMatches(pattern[0], subject))
+        .map(([, element, value, rank]) => ({ schema, element, value, rank })),
+    )
+    .sort((a, b) => b.schema.firstYear - a.schema.firstYear || b.rank - a.rank);
+  const own = hits.find(hit => hit.element === 'model')?.schema;
+
+  // Other models' filings reuse the same codes, so the model's own comes first.
+  const facts: Facts = {};
+  const borrowed: Facts = {};
+  for (const { schema, element, value } of hits) {
+    ((schema === own ? facts : borrowed)[element] ??= []).push(value);
+  }
+  return { facts: { ...borrowed, ...facts }, filing: own?.patterns ?? [] };
+}
