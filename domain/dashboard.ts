@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shiftDay } from './calendar';
 import { daySchema } from './fields';
 import { leadActivitySchema } from './lead';
 import { ageBandSchema } from './vehicle';
@@ -12,6 +13,12 @@ export const PERIOD_DAYS: Record<Period, number> = {
   '7d': 7,
   '30d': 30,
 };
+
+/** A period's days, oldest first. */
+export const periodDays = (period: Period, today: string) =>
+  Array.from({ length: PERIOD_DAYS[period] }, (_, index) =>
+    shiftDay(today, index + 1 - PERIOD_DAYS[period]),
+  );
 
 export const RECENT_ACTIVITIES = 10;
 

@@ -39,7 +39,7 @@ export const emailSchema = text(LIMITS.email)
   .regex(z.regexes.html5Email, 'Enter an email address, like sam@example.com');
 
 export const pageQuerySchema = z.object({
-  cursor: text(300).optional(),
+  cursor: text(LIMITS.cursor).optional(),
   limit: z.coerce
     .number<number>()
     .int()

@@ -14,6 +14,8 @@ export const LIMITS = {
   doors: 10,
   seats: 99,
   searchLength: 200,
+  cursor: 4_000,
+  clockSkewSeconds: 300,
   pageSize: 30,
   largestPage: 500,
 
