@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
 export const ROLES = ['owner', 'manager', 'sales'] as const;
-export const roleSchema = z.enum(ROLES);
+export const roleSchema = z.enum(
+  ROLES,
+  'Choose a role: owner, manager or sales',
+);
 export type Role = z.infer<typeof roleSchema>;
 
 export const ROLE_NAMES: Record<Role, string> = {
@@ -19,12 +22,27 @@ export const permissionsSchema = z.object({
 export type Permissions = z.infer<typeof permissionsSchema>;
 export type Permission = keyof Permissions;
 
+export const PERMISSIONS = permissionsSchema.keyof().options;
+
+export const PERMISSION_NAMES: Record<Permission, string> = {
+  editVehicles: 'Edit vehicles',
+  managePhotos: 'Manage photos',
+  workLeads: 'Work leads',
+  viewDashboard: 'View dashboard',
+};
+
 export const defaultPermissions = (role: Role): Permissions => ({
   editVehicles: role !== 'sales',
   managePhotos: role === 'owner',
   workLeads: true,
   viewDashboard: true,
 });
+
+/** An owner holds every permission, and nobody else may manage photos. */
+export const permissionsFor = (role: Role, wanted: Permissions): Permissions =>
+  role === 'owner'
+    ? defaultPermissions(role)
+    : { ...wanted, managePhotos: false };
 
 /** What an action asks of a member of the dealership. */
 export type Requirement = 'member' | 'owner' | Permission;

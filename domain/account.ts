@@ -22,9 +22,15 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+export const newUserSchema = z.object({
+  email: emailSchema,
+  name: requiredText('Enter a name'),
+});
+export type NewUser = z.infer<typeof newUserSchema>;
+
 export const userChangesSchema = userSchema.pick({ leadAlerts: true });
 
-export const distanceUnitSchema = z.enum(['mi', 'km']);
+export const distanceUnitSchema = z.enum(['mi', 'km'], 'Choose mi or km');
 export type DistanceUnit = z.infer<typeof distanceUnitSchema>;
 
 export const dealershipSchema = z.object({

@@ -9,6 +9,7 @@ import fastify, {
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { notFound } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
+import { authRoutes } from './auth/routes';
 import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
 import { enforceAccess } from './http/access';
@@ -17,7 +18,7 @@ import { openApiOptions } from './http/openApi';
 import { operationRoutes } from './http/operations';
 import type { Routes } from './http/routes';
 
-const SUBJECTS: Routes[] = [catalogRoutes, operationRoutes];
+const SUBJECTS: Routes[] = [authRoutes, catalogRoutes, operationRoutes];
 
 export function buildApp(context: Context): FastifyInstance {
   const app = fastify({

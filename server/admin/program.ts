@@ -1,10 +1,20 @@
 import { Command } from 'commander';
 import { loadEpaCommand } from '../catalog/commands';
+import { addDealershipCommand } from '../dealerships/commands';
+import { addUserCommand, grantCommand, revokeCommand } from '../staff/commands';
 
 const GROUPS: [name: string, description: string, commands: Command[]][] = [
-  ['dealership', 'Add dealerships and show their lead keys', []],
-  ['user', 'Add users', []],
-  ['member', 'Grant and revoke access to a dealership', []],
+  [
+    'dealership',
+    'Add dealerships and show their lead keys',
+    [addDealershipCommand],
+  ],
+  ['user', 'Add users', [addUserCommand]],
+  [
+    'member',
+    'Grant and revoke access to a dealership',
+    [grantCommand, revokeCommand],
+  ],
   ['vehicles', 'Import and export a lot', []],
   ['catalog', 'Extend the VIN tables', [loadEpaCommand]],
 ];

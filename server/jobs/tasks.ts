@@ -1,3 +1,5 @@
+import { pruneSessionsAndCodes } from '../auth/expiry';
+import { resetCodeJob } from '../auth/recovery';
 import { pruneRetryKeys } from '../http/idempotency';
 import { pruneRateWindows } from '../http/rateLimit';
 import type { Job } from './queue';
@@ -8,7 +10,8 @@ export const pruneJob: Job = {
   async run({ db }) {
     await pruneRetryKeys(db);
     await pruneRateWindows(db);
+    await pruneSessionsAndCodes(db);
   },
 };
 
-export const JOBS: Job[] = [pruneJob];
+export const JOBS: Job[] = [resetCodeJob, pruneJob];

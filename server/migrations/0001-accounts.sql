@@ -39,9 +39,65 @@ create table sessions (
   token_hash bytea not null unique,
   token_expires_at timestamptz(3) not null,
   refresh_hash bytea not null unique,
+  -- Set from a refresh until its tokens are first used.
+  rotation_salt text,
   expires_at timestamptz(3) not null
 );
 create index on sessions (user_id);
+
+create table spent_refresh_tokens (
+  refresh_hash bytea primary key,
+  session_id uuid not null references sessions on delete cascade,
+  expires_at timestamptz(3) not null
+);
+create index on spent_refresh_tokens (session_id);
+
+create table office_sessions (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references users,
+  token_hash bytea not null unique,
+  expires_at timestamptz(3) not null
+);
+create index on office_sessions (user_id);
+
+create table known_networks (
+  key bytea primary key,
+  expires_at timestamptz(3) not null
+);
+
+create table mailed_codes (
+  key bytea primary key,
+  code_hash text not null,
+  tries integer not null,
+  expires_at timestamptz(3) not null
+);
+
+create table invitations (
+  token_hash bytea primary key,
+  user_id uuid not null references users,
+  dealership_id uuid,
+  expires_at timestamptz(3) not null,
+  foreign key (user_id, dealership_id) references memberships on delete cascade
+);
+create index on invitations (user_id);
+
+create table google_requests (
+  state_hash bytea primary key,
+  nonce text not null,
+  verifier text not null,
+  challenge text not null,
+  return_to text not null,
+  expires_at timestamptz(3) not null
+);
+
+create table google_grants (
+  code_hash bytea primary key,
+  challenge text not null,
+  user_id uuid not null references users,
+  google_sub text not null,
+  needs_confirmation boolean not null,
+  expires_at timestamptz(3) not null
+);
 
 create table access_log (
   id bigint primary key generated always as identity,
@@ -52,3 +108,4 @@ create table access_log (
   at timestamptz(3) not null default now()
 );
 create index on access_log (dealership_id, id);
+create index on access_log (dealership_id, event, id);
