@@ -1,4 +1,7 @@
 module.exports = {
-  projects: [...require('./test/jest/nodeProjects')],
+  projects: [
+    ...require('./test/jest/nodeProjects'),
+    ...require('./test/jest/appProjects'),
+  ],
   testTimeout: 60_000,
 };

@@ -1,8 +1,8 @@
+import { groupDigits } from '@lotlight/domain/numbers';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../constants/theme';
-import { formatNumber } from '../utils/formatNumber';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -38,7 +38,7 @@ export function Chip({
       </AppText>
       {count !== undefined && (
         <AppText variant="monoSmall" color={selected ? ink : 'textSecondary'}>
-          {formatNumber(count)}
+          {groupDigits(count)}
         </AppText>
       )}
     </View>

@@ -13,12 +13,10 @@ export const commonText = {
   switchDealership: (name: string) => `${name}, switch dealership`,
 
   noConnection: 'No connection',
-  readOnlyOffline: 'Edits are paused',
   notSavedOffline: 'You’re offline. Nothing was saved.',
   notConfirmed: 'The server didn’t answer. Try again in a moment.',
   notLoadedOffline: 'This will load by itself once you’re back online.',
   loadFailed: 'Couldn’t load this',
-  noPermission: "You don't have permission",
   unexpected: 'Something went wrong. Please try again.',
 
   crashTitle: 'This screen hit a problem',

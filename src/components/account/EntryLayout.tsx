@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, space } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { AppText } from '../AppText';
+import { LampLight } from './LampLight';
+import { Wordmark } from './Wordmark';
+
+export interface EntryLayoutProps {
+  title: string;
+  detail: string;
+  children: ReactNode;
+}
+
+/** The frame of the screens that come before a session. */
+export function EntryLayout({ title, detail, children }: EntryLayoutProps) {
+  const paddingTop = useSafeAreaInsets().top + space.section;
+  const paddingBottom = useBottomInset();
+  return (
+    <>
+      <LampLight />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.page, { paddingTop, paddingBottom }]}
+      >
+        <View style={styles.column}>
+          <Wordmark />
+          <View style={styles.heading}>
+            <AppText variant="headline">{title}</AppText>
+            <AppText color="textSecondary">{detail}</AppText>
+          </View>
+          {children}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.section,
+  },
+  column: { width: '100%', maxWidth: sizes.dialogWidth, gap: space.lg },
+  heading: { gap: space.sm, marginTop: space.section, marginBottom: space.sm },
+});

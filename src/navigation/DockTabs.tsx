@@ -1,0 +1,26 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useLeadLink } from '../hooks/useLeadLink';
+import { useMembership } from '../hooks/useMembership';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import type { TabRoutes } from '../types/navigation';
+import { Dock } from './Dock';
+import { navigatorProps } from './options';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const renderDock = (props: BottomTabBarProps) => <Dock {...props} />;
+
+export function DockTabs() {
+  const { permissions } = useMembership();
+  useLeadLink();
+  return (
+    <Tab.Navigator {...navigatorProps} tabBar={renderDock}>
+      {permissions.viewDashboard && null}
+      {permissions.workLeads && null}
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,10 @@
+import { useForgetLeads } from '../hooks/useForgetLeads';
+import { useMembershipsQuery } from '../hooks/useMemberships';
+import { WorkspaceStack } from './WorkspaceStack';
+
+/** A dealership's screens, and what runs behind them for as long as it is active. */
+export function Workspace() {
+  useMembershipsQuery();
+  useForgetLeads();
+  return <WorkspaceStack />;
+}

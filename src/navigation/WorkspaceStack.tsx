@@ -1,0 +1,20 @@
+import { useMembership } from '../hooks/useMembership';
+import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { SwitcherScreen } from '../screens/SwitcherScreen';
+import { DockTabs } from './DockTabs';
+import { navigatorProps } from './options';
+import { Stack } from './Stack';
+
+/** A screen exists only while it is permitted, so losing a permission closes it. */
+export function WorkspaceStack() {
+  const { permissions } = useMembership();
+  return (
+    <Stack.Navigator {...navigatorProps}>
+      <Stack.Screen name="Tabs" component={DockTabs} />
+      <Stack.Screen name="Switcher" component={SwitcherScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      {permissions.editVehicles && <></>}
+      {permissions.workLeads && <></>}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,62 @@
+import {
+  membershipSchema,
+  sessionSchema,
+  type Session,
+} from '@lotlight/domain/account';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import {
+  NO_DEALERSHIPS,
+  type DealershipsState,
+} from '../../stores/dealerships';
+import type { SecureStorage } from '../device';
+
+const SESSION_KEY = 'session';
+const DEALERSHIPS_KEY = 'dealerships';
+const VERSION = 1;
+
+const savedDealershipsSchema = z.object({
+  version: z.literal(VERSION),
+  userId: z.string(),
+  state: z.object({
+    memberships: z.array(membershipSchema),
+    activeId: z.string().nullable(),
+  }),
+});
+
+/** What is missing, unreadable or of another version counts as not saved. */
+const read = <Value>(
+  stored: Promise<string | null>,
+  schema: z.ZodType<Value>,
+) =>
+  stored.then(json => schema.parse(JSON.parse(json ?? ''))).catch(() => null);
+
+// Storage that refuses a write costs a sign-in at the next start, not this one.
+const carryOn = () => {};
+
+export async function loadSaved(keystore: SecureStorage) {
+  const [session, saved] = await Promise.all([
+    read(keystore.get(SESSION_KEY), sessionSchema),
+    read(AsyncStorage.getItem(DEALERSHIPS_KEY), savedDealershipsSchema),
+  ]);
+  const isTheirs = saved && saved.userId === session?.user.id;
+  return { session, dealerships: isTheirs ? saved.state : NO_DEALERSHIPS };
+}
+
+export const saveSession = (keystore: SecureStorage, session: Session | null) =>
+  (session
+    ? keystore.set(SESSION_KEY, JSON.stringify(session))
+    : keystore.remove(SESSION_KEY)
+  ).catch(carryOn);
+
+export const saveDealerships = (
+  userId: string | undefined,
+  state: DealershipsState,
+) =>
+  (state.memberships
+    ? AsyncStorage.setItem(
+        DEALERSHIPS_KEY,
+        JSON.stringify({ version: VERSION, userId, state }),
+      )
+    : AsyncStorage.removeItem(DEALERSHIPS_KEY)
+  ).catch(carryOn);
