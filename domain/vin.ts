@@ -8,8 +8,8 @@ const WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 const TRANSLITERATION = '0123456789.ABCDEFGH..JKLMN.P.R..STUVWXYZ';
 const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789';
 const FIRST_CODED_YEAR = 1980;
-/** A model year may go on sale up to two calendar years early. */
-const YEARS_AHEAD = 2;
+/** A model year may go on sale during the calendar year before. */
+const YEARS_AHEAD = 1;
 
 /** Spaces, dashes, and the invisible marks that come along with a paste. */
 const SEPARATORS = /[\s\u00ad\u200b-\u2015\u202a-\u202e\u2060\u2212-]/g;

@@ -1,8 +1,8 @@
-import { possibleModelYears, wmiOf } from '@lotlight/domain/vin';
+import { wmiOf } from '@lotlight/domain/vin';
 import type { VinSpecs } from '@lotlight/domain/vinSpecs';
 import type { Db } from '../db/connect';
 import { makeKey } from './decoder/builds';
-import { identify } from './decoder/identify';
+import { identify, yearsToConsult } from './decoder/identify';
 import { toOption, variantsOf } from './decoder/options';
 import { withSiblings } from './decoder/siblings';
 import { distinct, only } from './decoder/vocabulary';
@@ -12,7 +12,7 @@ async function readTables(db: Db, vins: string[]) {
   const schemas = await findSchemas(
     db,
     distinct(vins.map(wmiOf)),
-    distinct(vins.flatMap(vin => possibleModelYears(vin))),
+    distinct(vins.flatMap(yearsToConsult)),
   );
   const cars = vins.map(vin => {
     const wmi = wmiOf(vin);

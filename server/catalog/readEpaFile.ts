@@ -84,6 +84,26 @@ function toBuild(row: Row): Build {
   };
 }
 
+/**
+ * Older rows say only "4-Wheel or All-Wheel Drive". The model's first row that
+ * tells the two apart decides, or else a "4WD" in its name.
+ */
+function resolveDrives(builds: Build[]): Build[] {
+  const familyOf = (build: Build) => `${build.make} ${build.baseModel}`;
+  const firstStated = new Map(
+    builds
+      .filter(({ drives }) => /^[4A]WD$/.test(drives.join()))
+      .sort((a, b) => b.year - a.year)
+      .map(build => [familyOf(build), build.drives]),
+  );
+  return builds.map(build => {
+    const named: Drive[] = /4WD/.test(build.model) ? ['4WD'] : FOUR_DRIVEN;
+    return build.drives === FOUR_DRIVEN
+      ? { ...build, drives: firstStated.get(familyOf(build)) ?? named }
+      : build;
+  });
+}
+
 function unzipped(file: Buffer): Uint8Array | undefined {
   if (file.toString('latin1', 0, 4) !== 'PK\x03\x04') {
     return file;
@@ -115,5 +135,5 @@ export function readEpaFile(file: Buffer): Build[] {
   if (data.length === 0) {
     throw new Error('The file lists no vehicles.');
   }
-  return data.map(toBuild);
+  return resolveDrives(data.map(toBuild));
 }

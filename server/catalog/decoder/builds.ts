@@ -52,6 +52,7 @@ function namesFor({ make, name, filedName }: Model, trim: string): string[] {
     filedName,
     name,
     family.split(' ')[0],
+    /^[A-Z]{2}(?=\d$)/.exec(name)?.[0],
   ].filter((candidate): candidate is string => Boolean(candidate));
 }
 

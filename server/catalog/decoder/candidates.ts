@@ -1,7 +1,7 @@
 import type { SpecChoices } from '@lotlight/domain/vinSpecs';
 import type { Build } from './builds';
 import { doorsNamedIn, type Clues } from './clues';
-import { distinct, type Drive } from './vocabulary';
+import { distinct, transmissionKind, type Drive } from './vocabulary';
 
 /** Per spec, every value that the data allows. One value settles it. */
 export type Candidates = Required<SpecChoices>;
@@ -71,6 +71,13 @@ function fuels({ fuel, litres }: Clues, builds: Build[]): string[] {
     : tested;
 }
 
+function transmissions({ gearbox }: Clues, builds: Build[]): string[] {
+  const tested = across(builds, build => build.transmission).filter(
+    name => !gearbox || transmissionKind(name) === gearbox,
+  );
+  return tested.length === 0 && gearbox ? [gearbox] : tested;
+}
+
 const CAR_BODY = /Sedan|Coupe|Convertible|Hatchback|Wagon|Minivan/;
 const TRUCK_BODY = /Pickup|Chassis|Cutaway|Truck/;
 
@@ -121,7 +128,7 @@ export function candidatesOf(clues: Clues, builds: Build[]): Candidates {
     body,
     engine: engines(clues, builds),
     fuel: fuels(clues, builds),
-    transmission: across(builds, build => build.transmission),
+    transmission: transmissions(clues, builds),
     drive: drivetrains(clues, builds, settledBody),
     doors: doorCounts(clues, builds, settledBody),
     seats: [],

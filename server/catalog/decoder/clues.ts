@@ -1,4 +1,4 @@
-import { driveFromCodes } from './driveCodes';
+import { readMakerCodes } from './makerCodes';
 import type { Model } from './models';
 import type { Facts, Match } from './patterns';
 import type { Trim } from './trims';
@@ -25,6 +25,8 @@ export interface Clues {
   notHybrid: boolean;
   /** Empty when the VIN says nothing of the drive. */
   drives: Drive[];
+  /** "Manual" or "Automatic". */
+  gearbox?: string;
 }
 
 const BODIES: Glossary<string> = [
@@ -64,12 +66,9 @@ const FUELS: Glossary<Fuel> = [
   [/propane/, 'Propane'],
 ];
 
-const AWD_BADGE =
-  /xDrive|4-?MATIC|[ -]4-?M\b|quattro|4Motion|ALL4|\b\d{3}L?xi/i;
-
 const DRIVE_WORDS: Glossary<Drive[]> = [
-  [AWD_BADGE, ['AWD']],
-  [/AWD\b|All[ -]Wheel/i, ['AWD']],
+  [/AWD\b|All[ -]Wheel|quattro|4Motion|ALL4/i, ['AWD']],
+  [/xDrive|\b\d{3}L?x[ie]|4-?MATIC|[ -]4-?M\b/i, ['AWD']],
   [/\b(4WD|4x4)\b/i, FOUR_DRIVEN],
   [/\b(2WD|4x2)\b|sDrive/i, TWO_DRIVEN],
   [/\bFWD\b/i, ['FWD']],
@@ -77,7 +76,7 @@ const DRIVE_WORDS: Glossary<Drive[]> = [
 ];
 
 const DOOR_WORDS: Glossary<number> = [
-  [/(Crew|Mega|Double) Cab|\b[45][ -]?(Door|Dr)/i, 4],
+  [/(Crew|Mega|Double) Cab|SuperCrew|\b[45][ -]?(Door|Dr)/i, 4],
   [/(Regular|Single) Cab|\b2[ -]?(Door|Dr)/i, 2],
 ];
 
@@ -97,16 +96,10 @@ function fuelOf(facts: Facts, names: string): Fuel | undefined {
     : translate(FUELS, [facts.fuel?.[0], facts.secondFuel?.[0]].join(' '));
 }
 
-function drivesOf(names: string, { filing }: Match): Drive[] {
-  const named = DRIVE_WORDS.filter(([words]) => words.test(names));
-  if (named.length > 0) {
-    return distinct(named.flatMap(([, drives]) => drives));
-  }
-  const badgesItsAwd = filing.some(
-    ([, element, value]) => element === 'trim' && AWD_BADGE.test(value),
+const drivesNamedIn = (text: string) =>
+  distinct(
+    DRIVE_WORDS.flatMap(([words, drives]) => (words.test(text) ? drives : [])),
   );
-  return badgesItsAwd ? TWO_DRIVEN : [];
-}
 
 export function cluesOf(
   car: { vin: string; year: number; model: Model; trim: Trim },
@@ -117,10 +110,12 @@ export function cluesOf(
   const [filedBody] = facts.body ?? [];
   const body = (translate(BODIES, filedBody) ?? filedBody) || undefined;
   const cc = numberIn(facts.cc);
-  const doors = numberIn(facts.doors) ?? doorsNamedIn(names);
-  const drives = drivesOf(names, match);
+  const coded = readMakerCodes(car.vin, car.year, car.model);
+  const doors =
+    doorsNamedIn(coded) ?? numberIn(facts.doors) ?? doorsNamedIn(names);
+  const drives = drivesNamedIn(names);
   return {
-    body,
+    body: body === 'Sedan' && doors === 2 ? 'Coupe' : body,
     // Some makers count the tailgate; dealers do not.
     doors: doors === 5 ? 4 : doors,
     litres: numberIn(facts.litres) ?? (cc && cc / 1000),
@@ -133,6 +128,7 @@ export function cluesOf(
         ? value === 'Electric'
         : element === 'trim' && HYBRID.test(value),
     ),
-    drives: drives.length > 0 ? drives : driveFromCodes(car),
+    drives: drives.length > 0 ? drives : drivesNamedIn(coded),
+    gearbox: /Manual|Automatic/.exec(coded)?.[0],
   };
 }

@@ -5,7 +5,7 @@ import { candidatesOf, type Candidates } from './candidates';
 import { cluesOf } from './clues';
 import type { Identity } from './identify';
 import { trimsOf } from './trims';
-import { distinct, only } from './vocabulary';
+import { distinct, only, transmissionKind } from './vocabulary';
 
 /** A model and trim that the VIN allows, before its specs are settled. */
 export interface Variant {
@@ -35,12 +35,12 @@ export function variantsOf(identity: Identity, builds: Build[]): Variant[] {
 /** More than this many are no quicker to read through than to type. */
 const MOST_CHOICES = 6;
 
-export const transmissionKind = (name: string) =>
-  /manual/i.test(name) ? 'Manual' : 'Automatic';
+/** The one value, or what several have in common: "Automatic", "2.0L I4". */
+const common = (names: string[], generalise: (name: string) => string) =>
+  only(names) ?? only(distinct(names.map(generalise)));
 
-/** Gearboxes that differ only in their ratios are still of one kind. */
-const commonTransmission = (names: string[]) =>
-  only(names) ?? only(distinct(names.map(transmissionKind)));
+const withoutBoost = (engine: string) =>
+  engine.replace(/ (Turbo|Supercharged)$/, '');
 
 export function toOption({ model, trim, candidates }: Variant): VinOption {
   const open = SPEC_KEYS.filter(
@@ -51,9 +51,9 @@ export function toOption({ model, trim, candidates }: Variant): VinOption {
     trim,
     specs: {
       body: only(candidates.body),
-      engine: only(candidates.engine),
+      engine: common(candidates.engine, withoutBoost),
       fuel: only(candidates.fuel),
-      transmission: commonTransmission(candidates.transmission),
+      transmission: common(candidates.transmission, transmissionKind),
       drive: only(candidates.drive),
       doors: only(candidates.doors),
       seats: only(candidates.seats),

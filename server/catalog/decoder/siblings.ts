@@ -1,7 +1,7 @@
 import type { Specs, Vehicle } from '@lotlight/domain/vehicle';
 import type { Candidates } from './candidates';
-import { transmissionKind, type Variant } from './options';
-import { distinct, preferring } from './vocabulary';
+import type { Variant } from './options';
+import { distinct, preferring, transmissionKind } from './vocabulary';
 
 /** A car of the same VIN pattern that the dealership entered earlier. */
 export type Sibling = Pick<Vehicle, 'model' | 'trim' | 'specs'>;

@@ -14,6 +14,9 @@ export type Fuel =
 export const TWO_DRIVEN: Drive[] = ['FWD', 'RWD'];
 export const FOUR_DRIVEN: Drive[] = ['4WD', 'AWD'];
 
+export const transmissionKind = (name: string) =>
+  /manual/i.test(name) ? 'Manual' : 'Automatic';
+
 export type Glossary<T> = [RegExp, T][];
 
 /** The meaning of the first entry that the text matches. */

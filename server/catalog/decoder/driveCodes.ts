@@ -1,4 +1,0 @@
-import type { Drive } from './vocabulary';
-export function driveFromCodes(_: unknown): Drive[] {
-  return [];
-}
