@@ -15,6 +15,7 @@ export const LIMITS = {
   seats: 99,
   searchLength: 200,
   cursor: 4_000,
+  cursorDays: 2,
   clockSkewSeconds: 300,
   pageSize: 30,
   largestPage: 500,
@@ -75,7 +76,7 @@ export interface Rate {
 export const RATES = {
   messagesPerDealership: { count: 600, seconds: 600 },
   descriptionsPerDealership: { count: 60, seconds: 3_600 },
-  importsPerDealership: { count: 60, seconds: 3_600 },
+  importsPerDealership: { count: 100, seconds: 3_600 },
   wrongPasswords: { count: 10, seconds: 900 },
   wrongPasswordsPerAccount: { count: 30, seconds: 900 },
   wrongPasswordsOnceWary: { count: 2, seconds: 900 },

@@ -12,13 +12,21 @@ import { LIMITS } from '@lotlight/domain/limits';
 import { authRoutes } from './auth/routes';
 import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
+import { dashboardRoutes } from './dashboard/routes';
 import { enforceAccess } from './http/access';
 import { sendError, validateWithZod } from './http/errors';
 import { openApiOptions } from './http/openApi';
 import { operationRoutes } from './http/operations';
 import type { Routes } from './http/routes';
+import { vehicleRoutes } from './vehicles/routes';
 
-const SUBJECTS: Routes[] = [authRoutes, catalogRoutes, operationRoutes];
+const SUBJECTS: Routes[] = [
+  vehicleRoutes,
+  dashboardRoutes,
+  authRoutes,
+  catalogRoutes,
+  operationRoutes,
+];
 
 export function buildApp(context: Context): FastifyInstance {
   const app = fastify({

@@ -2,6 +2,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { connect, type Db } from './db/connect';
 import { prepareDatabase } from './db/prepare';
+import type { Read } from './db/reader';
 import { createLog } from './log';
 import type { Settings } from './settings';
 
@@ -11,6 +12,7 @@ export interface Context {
   log: Logger;
   db: Db;
   pool: Pool;
+  read: Read;
   close(): Promise<void>;
 }
 
@@ -19,8 +21,7 @@ export async function openContext(
   settings: Settings,
   log = createLog(settings.LOG_LEVEL),
 ): Promise<Context> {
-  const { db, pool } = connect(settings, log);
-  const context = { settings, log, db, pool, close: () => pool.end() };
+  const context = { settings, log, ...connect(settings, log) };
   try {
     await prepareDatabase(context);
   } catch (error) {

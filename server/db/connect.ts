@@ -1,7 +1,8 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { DatabaseError, Pool, TypeOverrides, types } from 'pg';
+import { DatabaseError, Pool, TypeOverrides, types, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
+import { fixPlans, readerOn } from './reader';
 import type { Tables } from './schema';
 
 /** The database, or a transaction on it. */
@@ -16,25 +17,34 @@ apiTypes.setTypeParser(types.builtins.TIMESTAMPTZ, value =>
   new Date(value).toISOString(),
 );
 
-export function connect(settings: Settings, log: Logger) {
+function openPool(settings: Settings, log: Logger, extra: PoolConfig = {}) {
   const pool = new Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_CONNECTIONS,
     connectionTimeoutMillis: 5_000,
     keepAlive: true,
     types: apiTypes,
+    ...extra,
   });
   // Unheard, a dropped connection would end the process; the pool replaces it.
   const reportDrop = (err: Error) =>
     log.warn({ err }, 'database connection lost');
   pool.on('error', reportDrop);
   pool.on('connect', client => client.on('error', reportDrop));
+  return pool;
+}
 
+export function connect(settings: Settings, log: Logger) {
+  const pool = openPool(settings, log);
+  const readers = openPool(settings, log, { max: 4, onConnect: fixPlans });
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  return { db, pool };
+  const close = async () => {
+    await Promise.all([pool.end(), readers.end()]);
+  };
+  return { db, pool, read: readerOn(readers), close };
 }
 
 export const violates = (error: unknown, constraint: string) =>

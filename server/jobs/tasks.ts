@@ -2,6 +2,7 @@ import { pruneSessionsAndCodes } from '../auth/expiry';
 import { resetCodeJob } from '../auth/recovery';
 import { pruneRetryKeys } from '../http/idempotency';
 import { pruneRateWindows } from '../http/rateLimit';
+import { pruneVehicleMoves } from '../vehicles/list';
 import type { Job } from './queue';
 
 export const pruneJob: Job = {
@@ -10,6 +11,7 @@ export const pruneJob: Job = {
   async run({ db }) {
     await pruneRetryKeys(db);
     await pruneRateWindows(db);
+    await pruneVehicleMoves(db);
     await pruneSessionsAndCodes(db);
   },
 };

@@ -1,9 +1,12 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type {
   Specs,
   VehicleEvent,
   VehicleStatus,
 } from '@lotlight/domain/vehicle';
+
+/** The lists that a car can be in; it is always in exactly one. */
+export type Shelf = VehicleStatus | 'removed';
 
 export interface VehicleTables {
   vehicles: {
@@ -24,6 +27,7 @@ export interface VehicleTables {
     interiorColor: Generated<string>;
     description: Generated<string>;
     status: Generated<VehicleStatus>;
+    shelf: GeneratedAlways<Shelf>;
     soldPriceCents: number | null;
     soldAt: string | null;
     photoIds: Generated<string[]>;
@@ -50,4 +54,10 @@ export interface VehicleTables {
     userId: string | null;
     at: Generated<string>;
   };
+  stockSeries: {
+    dealershipId: string;
+    letter: string;
+    lastNumber: Generated<number>;
+  };
+  vehicleMoves: { at: GeneratedAlways<string> };
 }

@@ -1,0 +1,104 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { todayIn } from '@lotlight/domain/calendar';
+import { daySchema, idSchema } from '@lotlight/domain/fields';
+import { LIMITS } from '@lotlight/domain/limits';
+import {
+  VEHICLE_SORTS,
+  VEHICLE_STATUSES,
+  type VehicleQuery,
+} from '@lotlight/domain/vehicle';
+import { invalidField } from '@lotlight/domain/errors';
+import { ageBandDates } from '@lotlight/domain/vehicleAge';
+import { searchTerms } from '@lotlight/domain/vehicleSearch';
+import type { Member } from '../auth/identify';
+import type { Db } from '../db/connect';
+import type { Read } from '../db/reader';
+import { pageJson, readCursor } from '../http/cursor';
+import { listQuery } from './listQuery';
+import { indexQuery } from './searchIndex';
+import type { Shelf } from './tables';
+
+const UNSOLD: Shelf[] = ['available', 'pending'];
+const EMPTY_PAGE = { items: null, position: null };
+
+/** PostgreSQL's "first:next:running,running", whose transactions must be in order. */
+function isSnapshot(snapshot: string) {
+  const [first = 0, next = 0, ...running] = (snapshot.match(/\d+/g) ?? []).map(
+    Number,
+  );
+  return (
+    !running.includes(next) &&
+    [first, ...running, next].every(
+      (id, index, ids) => id % 2 ** 32 > 0 && id >= (ids[index - 1] ?? 0),
+    )
+  );
+}
+
+const positionSchema = z.tuple([
+  z.enum(VEHICLE_SORTS),
+  z
+    .string()
+    .regex(/^\d{1,15}:\d{1,15}:(\d{1,15}(,\d{1,15})*)?$/)
+    .refine(isSnapshot),
+  idSchema,
+  z.iso.datetime({ precision: 3 }).regex(/^[12]/),
+  daySchema,
+  z.int32(),
+  z.int32(),
+]);
+
+function positionOf({ cursor, sort }: VehicleQuery) {
+  if (!cursor) {
+    return undefined;
+  }
+  const [sortedBy, snapshot, id, createdAt, inStockOn, priceCents, mileage] =
+    readCursor(positionSchema, cursor);
+  if (sortedBy !== sort) {
+    throw invalidField('cursor', 'This cursor belongs to another sort order');
+  }
+  return { snapshot, id, createdAt, inStockOn, priceCents, mileage };
+}
+
+function searchOf(dealershipId: string, query = '') {
+  const terms = searchTerms(query);
+  return terms.length === 0
+    ? undefined
+    : {
+        terms,
+        anywhere: terms.map(term => `%${term}%`),
+        startingWords: terms.map(term => `% ${term}%`),
+        indexQuery: indexQuery(dealershipId, terms),
+      };
+}
+
+/** A page of the lot, as JSON. */
+export async function listVehicles(
+  read: Read,
+  { dealershipId, timeZone }: Member,
+  query: VehicleQuery,
+) {
+  const { sort, status, age, limit } = query;
+  const shelves = (status ? [status] : VEHICLE_STATUSES).filter(
+    shelf => !age || UNSOLD.includes(shelf),
+  );
+  const position = positionOf(query);
+  const search = searchOf(dealershipId, query.q);
+  const dates = age && ageBandDates(age, todayIn(timeZone));
+  const shape = {
+    sort,
+    shelves,
+    byAge: Boolean(dates),
+    searching: Boolean(search),
+    continuing: Boolean(position),
+  };
+  const params = { dealershipId, limit, ...dates, ...search, ...position };
+  const [page = EMPTY_PAGE] =
+    shelves.length > 0 ? await read(listQuery(shape, params)) : [];
+  return pageJson(page);
+}
+
+export async function pruneVehicleMoves(db: Db) {
+  const oldest = sql<string>`now() - make_interval(days => ${LIMITS.cursorDays})`;
+  await db.deleteFrom('vehicleMoves').where('at', '<', oldest).execute();
+}

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { clockIn } from '@lotlight/domain/calendar';
+import {
+  vehicleChangesSchema,
+  vehicleEventSchema,
+  type Vehicle,
+} from '@lotlight/domain/vehicle';
+import {
+  createVehicle,
+  type ArrivingVehicle,
+  type VehicleOutcome,
+} from '@lotlight/domain/vehicleChange';
+import type { Db } from '../db/connect';
+import { assignStockNumbers } from './stockNumbers';
+
+export interface Author {
+  dealershipId: string;
+  timeZone: string;
+  /** Null for an operator's command. */
+  userId: string | null;
+  imported: boolean;
+}
+
+const CHANGING: (keyof Vehicle)[] = [
+  ...vehicleChangesSchema.keyof().options,
+  'searchText',
+  'updatedAt',
+  'removedAt',
+];
+const FIXED: (keyof Vehicle)[] = [
+  'id',
+  'dealershipId',
+  'createdAt',
+  'createdBy',
+];
+const EVENT_COLUMNS = [
+  ...vehicleEventSchema.omit({ id: true, userName: true }).keyof().options,
+  'dealershipId',
+  'vehicleId',
+] as const;
+
+const columnList = (columns: readonly string[], prefix = '') =>
+  sql.join(columns.map(column => sql.ref(prefix + column)));
+
+/** Any number of rows in one parameter, typed as the table's. */
+function rowsOf<T>(
+  table: string,
+  columns: readonly (keyof T & string)[],
+  rows: T[],
+) {
+  const names = columns.map(
+    key => [key, key.replace(/[A-Z]/g, '_$&').toLowerCase()] as const,
+  );
+  const records = rows.map(row =>
+    Object.fromEntries(names.map(([key, name]) => [name, row[key]])),
+  );
+  return sql`jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+}
+
+const insertRows = <T>(
+  table: string,
+  columns: readonly (keyof T & string)[],
+  rows: T[],
+) => sql`
+  insert into ${sql.table(table)} (${columnList(columns)})
+  select ${columnList(columns)} from ${rowsOf(table, columns, rows)}`;
+
+async function saveHistory(
+  trx: Db,
+  { dealershipId, userId, imported }: Author,
+  outcomes: VehicleOutcome[],
+) {
+  const rows = outcomes.flatMap(({ vehicle, events }) =>
+    events.map(event => ({
+      ...event,
+      dealershipId,
+      userId,
+      imported,
+      vehicleId: vehicle.id,
+      at: vehicle.updatedAt,
+    })),
+  );
+  await insertRows('vehicleEvents', EVENT_COLUMNS, rows).execute(trx);
+}
+
+/** Adds cars with their history, and gives a stock number to each that has none. */
+export async function addVehicles(
+  trx: Db,
+  author: Author,
+  cars: (ArrivingVehicle & { id?: string })[],
+): Promise<Vehicle[]> {
+  const { dealershipId, userId: createdBy } = author;
+  const entered = cars.flatMap(car => car.stockNumber || []);
+  const assigned = await assignStockNumbers(
+    trx,
+    author,
+    cars.length - entered.length,
+    entered,
+  );
+  const clock = clockIn(author.timeZone);
+  const outcomes = cars.map(car => {
+    const id = car.id ?? randomUUID();
+    const stockNumber = car.stockNumber || assigned.shift()!;
+    const identity = { id, dealershipId, createdBy, stockNumber };
+    return createVehicle(car, identity, clock);
+  });
+  const vehicles = outcomes.map(({ vehicle }) => vehicle);
+  await insertRows('vehicles', [...FIXED, ...CHANGING], vehicles).execute(trx);
+  await saveHistory(trx, author, outcomes);
+  return vehicles;
+}
+
+/** Saves what became of cars that `trx` has locked, with their history. */
+export async function saveChanges(
+  trx: Db,
+  author: Author,
+  outcomes: VehicleOutcome[],
+) {
+  const changed = outcomes.filter(({ events }) => events.length > 0);
+  if (changed.length === 0) {
+    return;
+  }
+  const vehicles = changed.map(({ vehicle }) => vehicle);
+  await sql`
+    update vehicles set (${columnList(CHANGING)}) = (${columnList(CHANGING, 'changed.')})
+    from ${rowsOf('vehicles', ['id', ...CHANGING], vehicles)} changed
+    where vehicles.id = changed.id and vehicles.dealership_id = ${author.dealershipId}
+      and vehicles.id = any (${vehicles.map(({ id }) => id)})`.execute(trx);
+  await saveHistory(trx, author, changed);
+}
