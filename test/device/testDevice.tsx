@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Image, View } from 'react-native';
 import {
   APP_LINK_PREFIX,
+  greyFrame,
+  keepChosen,
   type Device,
-  type Frame,
   type ViewfinderProps,
 } from '../../src/services/device';
 import { createMemorySecureStorage } from './memorySecureStorage';
@@ -15,7 +16,8 @@ const DEFAULT_SCRIPT = {
   missingApps: [] as string[],
   cameraAllowed: true,
   hasCamera: true,
-  frame: { width: 8, height: 8, pixels: new Uint8ClampedArray(64) } as Frame,
+  storageFull: false,
+  frame: greyFrame(new Uint8Array(64), { width: 8, height: 8 }, 'G'),
   /** How many photos the user picks, or what happens instead. */
   library: 1 as number | 'cancelled' | 'denied',
 };
@@ -29,22 +31,27 @@ export function createTestDevice(given: Partial<typeof DEFAULT_SCRIPT> = {}) {
   let photosMade = 0;
 
   function makePhoto() {
+    if (script.storageFull) {
+      throw new Error('No space left on device');
+    }
     const file = `photo-${++photosMade}.jpg`;
     files.add(file);
     return file;
   }
 
-  function Viewfinder({ ref, onReady, onUnavailable }: ViewfinderProps) {
+  const camera = {
+    hasTorch: true,
+    takePhoto: async () => makePhoto(),
+    grabFrame: async () => script.frame,
+  };
+
+  function Viewfinder({ onReady, onUnavailable }: ViewfinderProps) {
     const start = useEffectEvent(() =>
-      script.hasCamera ? onReady({ hasTorch: true }) : onUnavailable(),
+      script.hasCamera ? onReady(camera) : onUnavailable(),
     );
     useEffect(() => {
       start();
     }, []);
-    useImperativeHandle(ref, () => ({
-      takePhoto: async () => makePhoto(),
-      grabFrame: async () => script.frame,
-    }));
     return <View testID="viewfinder" />;
   }
 
@@ -83,9 +90,8 @@ export function createTestDevice(given: Partial<typeof DEFAULT_SCRIPT> = {}) {
         if (typeof script.library === 'string') {
           return { outcome: script.library };
         }
-        const length = Math.min(script.library, limit);
-        const picked = Array.from({ length }, makePhoto);
-        return { outcome: 'picked', files: picked, unreadable: 0 };
+        const chosen = Array.from({ length: script.library });
+        return keepChosen(chosen, limit, async () => makePhoto());
       },
     },
     photoFiles: {

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { CachedImageProps } from '../../../src/services/device';
 
 const requests = new Map<string, Promise<void>>();
@@ -29,7 +28,7 @@ export async function clearImageCache() {
 }
 
 export function CachedImage(props: CachedImageProps) {
-  const { uri, headers, fit = 'cover', style, onLoad, onError } = props;
+  const { uri, headers, fit = 'cover', onError } = props;
   const [, setDownloaded] = useState<string>();
   const request = useEffectEvent(() => {
     const pending = requests.get(uri) ?? download(props);
@@ -51,22 +50,15 @@ export function CachedImage(props: CachedImageProps) {
 
   const source = objectUrls.get(uri);
   return (
-    <View style={[styles.box, style]}>
-      {source && (
-        <img
-          alt=""
-          src={source}
-          draggable={false}
-          onLoad={onLoad}
-          style={{ ...FILL, objectFit: fit }}
-        />
-      )}
-    </View>
+    source && (
+      <img
+        alt=""
+        src={source}
+        draggable={false}
+        style={{ ...FILL, objectFit: fit }}
+      />
+    )
   );
 }
 
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
-
-const styles = StyleSheet.create({
-  box: { overflow: 'hidden' },
-});

@@ -1,13 +1,16 @@
 import {
   useEffect,
   useEffectEvent,
-  useImperativeHandle,
   useRef,
   type ChangeEvent,
   type CSSProperties,
 } from 'react';
 import { View } from 'react-native';
-import { greyFrame, type ViewfinderProps } from '../../../src/services/device';
+import {
+  greyFrame,
+  type CameraHandle,
+  type ViewfinderProps,
+} from '../../../src/services/device';
 import { drawWithin, keepPhoto } from './photoFiles';
 
 function drawEmptyLot(canvas: HTMLCanvasElement) {
@@ -21,29 +24,28 @@ function drawEmptyLot(canvas: HTMLCanvasElement) {
   context.fillRect(0, 0, canvas.width, canvas.height);
 }
 
+const cameraFacing = (scene: HTMLCanvasElement): CameraHandle => ({
+  hasTorch: true,
+  takePhoto: format => keepPhoto(scene, format),
+  async grabFrame(longEdge) {
+    const context = drawWithin(scene, longEdge);
+    const { width, height } = context.canvas;
+    const { data } = context.getImageData(0, 0, width, height);
+    return greyFrame(data, { width, height }, 'RGBA');
+  },
+});
+
 /** A camera that sees whichever picture it is given. */
-export function Viewfinder({ ref, torch, style, onReady }: ViewfinderProps) {
+export function Viewfinder({ torch, style, onReady }: ViewfinderProps) {
   const scene = useRef<HTMLCanvasElement>(null);
-  const handleReady = useEffectEvent(() => onReady({ hasTorch: true }));
+  const handleReady = useEffectEvent(() =>
+    onReady(cameraFacing(scene.current!)),
+  );
 
   useEffect(() => {
     drawEmptyLot(scene.current!);
     handleReady();
   }, []);
-
-  useImperativeHandle(
-    ref,
-    () => ({
-      takePhoto: format => keepPhoto(scene.current!, format),
-      async grabFrame(longEdge) {
-        const context = drawWithin(scene.current!, longEdge);
-        const { width, height } = context.canvas;
-        const { data } = context.getImageData(0, 0, width, height);
-        return greyFrame(data, { width, height }, 'RGBA');
-      },
-    }),
-    [],
-  );
 
   async function handlePicture(event: ChangeEvent<HTMLInputElement>) {
     const file = event.target.files?.[0];

@@ -1,4 +1,4 @@
-import type { PhotoLibrary } from '../../../src/services/device';
+import { keepChosen, type PhotoLibrary } from '../../../src/services/device';
 import { keepPhoto } from './photoFiles';
 import { switches } from './switches';
 
@@ -20,18 +20,8 @@ export const photoLibrary: PhotoLibrary = {
     if (!switches.libraryAllowed) {
       return { outcome: 'denied' };
     }
-    const chosen = (await chooseFiles()).slice(0, limit);
-    if (chosen.length === 0) {
-      return { outcome: 'cancelled' };
-    }
-    const kept = await Promise.allSettled(
-      chosen.map(async file =>
-        keepPhoto(await createImageBitmap(file), format),
-      ),
+    return keepChosen(await chooseFiles(), limit, async file =>
+      keepPhoto(await createImageBitmap(file), format),
     );
-    const files = kept.flatMap(each =>
-      each.status === 'fulfilled' ? [each.value] : [],
-    );
-    return { outcome: 'picked', files, unreadable: kept.length - files.length };
   },
 };

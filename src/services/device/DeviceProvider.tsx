@@ -1,7 +1,10 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { requiredContext } from '../../utils/requiredContext';
 import type { Device } from './device';
 
-const DeviceContext = createContext<Device | null>(null);
+const [DeviceContext, useDevice] = requiredContext<Device>('device');
+
+export { useDevice };
 
 interface DeviceProviderProps {
   device: Device;
@@ -10,12 +13,4 @@ interface DeviceProviderProps {
 
 export function DeviceProvider({ device, children }: DeviceProviderProps) {
   return <DeviceContext value={device}>{children}</DeviceContext>;
-}
-
-export function useDevice(): Device {
-  const device = useContext(DeviceContext);
-  if (!device) {
-    throw new Error('useDevice needs a DeviceProvider above it');
-  }
-  return device;
 }

@@ -1,5 +1,6 @@
 export type * from './device';
 export * from './DeviceProvider';
+export * from './keepChosen';
 export * from './links';
 export type * from './photos';
 export * from './pixels';

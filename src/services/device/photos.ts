@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** The name of a JPEG in `PhotoFiles`. Unlike a path, it outlives an update. */
@@ -23,35 +23,42 @@ export interface PhotoFiles {
 }
 
 export type LibraryPick =
-  | { outcome: 'picked'; files: PhotoFile[]; unreadable: number }
+  | {
+      outcome: 'picked';
+      files: PhotoFile[];
+      unreadable: number;
+      overLimit: boolean;
+    }
   | { outcome: 'cancelled' }
   | { outcome: 'denied' };
 
 export interface PhotoLibrary {
-  /** Lets the user choose at most `limit` photos, and keeps them in order. */
+  /** Lets the user choose photos, and keeps the first `limit` in order. */
   pick(limit: number, format: PhotoFormat): Promise<LibraryPick>;
 }
 
-/** A grey still from the camera: one byte a pixel, row by row. */
+/** A still whose brightness at x,y is `bytes[y * rowStep + x * pixelStep]`. */
 export interface Frame {
   width: number;
   height: number;
-  pixels: Uint8ClampedArray;
+  bytes: Uint8Array | Uint8ClampedArray;
+  pixelStep: number;
+  rowStep: number;
 }
 
+/** A running camera. */
 export interface CameraHandle {
+  hasTorch: boolean;
   takePhoto(format: PhotoFormat): Promise<PhotoFile>;
   /** A silent still for the barcode reader. */
   grabFrame(longEdge: number): Promise<Frame>;
 }
 
 export interface ViewfinderProps {
-  /** Usable once `onReady` has been called. */
-  ref: Ref<CameraHandle>;
   purpose: 'photos' | 'barcodes';
   torch: boolean;
   style?: StyleProp<ViewStyle>;
-  onReady: (abilities: { hasTorch: boolean }) => void;
+  onReady: (camera: CameraHandle) => void;
   /** The device has no camera, or it would not start. */
   onUnavailable: () => void;
 }

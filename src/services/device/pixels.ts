@@ -16,10 +16,10 @@ export function fitWithin({ width, height }: Size, longEdge: number): Size {
 
 /**
  * Takes green as the brightness, which is close enough for black print and
- * costs one read a pixel. `layout` names a pixel's bytes, such as "BGRA".
+ * copies nothing. `layout` names a pixel's bytes, such as "BGRA".
  */
 export function greyFrame(
-  bytes: Uint8Array | Uint8ClampedArray,
+  bytes: Frame['bytes'],
   { width, height }: Size,
   layout: string,
 ): Frame {
@@ -27,15 +27,12 @@ export function greyFrame(
   if (green < 0) {
     throw new Error(`Cannot read pixels laid out as "${layout}"`);
   }
-  const pixelBytes = layout.length;
-  // Rows may be padded at their end.
-  const rowBytes = Math.floor(bytes.length / height);
-  const pixels = new Uint8ClampedArray(width * height);
-  for (let y = 0, to = 0; y < height; y++) {
-    const end = to + width;
-    for (let from = y * rowBytes + green; to < end; from += pixelBytes) {
-      pixels[to++] = bytes[from]!;
-    }
-  }
-  return { width, height, pixels };
+  return {
+    width,
+    height,
+    bytes: bytes.subarray(green),
+    pixelStep: layout.length,
+    // Rows may be padded at their end.
+    rowStep: Math.floor(bytes.length / height),
+  };
 }

@@ -1,4 +1,4 @@
-import type { StyleProp, ViewProps, ViewStyle } from 'react-native';
+import type { ViewProps } from 'react-native';
 
 /** A place in a view: 0,0 is its top left and 1,1 its bottom right. */
 export interface UnitPoint {
@@ -15,7 +15,7 @@ export interface GradientProps extends ViewProps {
   end?: UnitPoint;
 }
 
-/** A decorative picture: the view around it carries the label. */
+/** A picture that fills the view around it, which carries any label. */
 export interface CachedImageProps {
   uri: string;
   /** Sent with the request, but no part of the cache's key. */
@@ -23,7 +23,5 @@ export interface CachedImageProps {
   priority?: 'low' | 'normal' | 'high';
   /** Covers its box by default. */
   fit?: 'cover' | 'contain';
-  style?: StyleProp<ViewStyle>;
-  onLoad?: () => void;
   onError?: () => void;
 }
