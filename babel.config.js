@@ -5,4 +5,8 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Metro handles `import()` itself; Jest needs it turned into `require`.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

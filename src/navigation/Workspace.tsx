@@ -1,10 +1,12 @@
 import { useForgetLeads } from '../hooks/useForgetLeads';
 import { useMembershipsQuery } from '../hooks/useMemberships';
+import { usePhotoUploads } from '../hooks/usePhotoUploads';
 import { WorkspaceStack } from './WorkspaceStack';
 
 /** A dealership's screens, and what runs behind them for as long as it is active. */
 export function Workspace() {
   useMembershipsQuery();
   useForgetLeads();
+  usePhotoUploads();
   return <WorkspaceStack />;
 }

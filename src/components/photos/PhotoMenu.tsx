@@ -1,0 +1,48 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import { photoText } from '../../constants/text/photos';
+import { OptionSheet, type SheetOption } from '../OptionSheet';
+
+interface PhotoMenuProps {
+  visible: boolean;
+  index: number;
+  count: number;
+  movable: boolean;
+  onMove: (to: number) => void;
+  onDelete: () => void;
+  onClose: () => void;
+}
+
+/** What dragging does, for those who cannot or would rather not drag. */
+export function PhotoMenu({
+  visible,
+  index,
+  count,
+  movable,
+  onMove,
+  onDelete,
+  onClose,
+}: PhotoMenuProps) {
+  const moves = [
+    { value: 0, icon: Star, label: photoText.makeCover },
+    { value: index - 1, icon: ArrowLeft, label: photoText.moveEarlier },
+    { value: index + 1, icon: ArrowRight, label: photoText.moveLater },
+  ].filter(
+    ({ value }) => movable && value !== index && value >= 0 && value < count,
+  );
+  const options: SheetOption<number | 'delete'>[] = [
+    ...moves,
+    { value: 'delete', icon: Trash, label: photoText.deleteOne },
+  ];
+  return (
+    <OptionSheet
+      visible={visible}
+      title={photoText.place(index, count)}
+      options={options}
+      onSelect={choice => (choice === 'delete' ? onDelete() : onMove(choice))}
+      onClose={onClose}
+    />
+  );
+}
