@@ -9,6 +9,7 @@ import fastify, {
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import { notFound } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
+import { aiRoutes } from './ai/routes';
 import { authRoutes } from './auth/routes';
 import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
@@ -18,11 +19,20 @@ import { sendError, validateWithZod } from './http/errors';
 import { openApiOptions } from './http/openApi';
 import { operationRoutes } from './http/operations';
 import type { Routes } from './http/routes';
+import { intakeRoutes } from './intake/routes';
+import { leadRoutes } from './leads/routes';
+import { liveRoutes } from './live/routes';
+import { photoRoutes } from './photos/routes';
 import { vehicleRoutes } from './vehicles/routes';
 
 const SUBJECTS: Routes[] = [
+  aiRoutes,
+  photoRoutes,
   vehicleRoutes,
   dashboardRoutes,
+  leadRoutes,
+  intakeRoutes,
+  liveRoutes,
   authRoutes,
   catalogRoutes,
   operationRoutes,

@@ -47,6 +47,7 @@ const settingsSchema = z.object({
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
 
+  LEAD_SMTP_HOST: z.string().optional(),
   LEAD_SMTP_PORT: port.optional(),
   LEAD_MAIL_DOMAIN: z.string().toLowerCase().optional(),
   LEAD_TLS_CERT: z.string().optional(),

@@ -1,13 +1,14 @@
 import { Command } from 'commander';
 import { loadEpaCommand } from '../catalog/commands';
 import { addDealershipCommand } from '../dealerships/commands';
+import { intakeKeyCommand } from '../intake/commands';
 import { addUserCommand, grantCommand, revokeCommand } from '../staff/commands';
 
 const GROUPS: [name: string, description: string, commands: Command[]][] = [
   [
     'dealership',
     'Add dealerships and show their lead keys',
-    [addDealershipCommand],
+    [addDealershipCommand, intakeKeyCommand],
   ],
   ['user', 'Add users', [addUserCommand]],
   [

@@ -1,8 +1,11 @@
+import { alertJob, reminderJob } from '../alerts/jobs';
 import { pruneSessionsAndCodes } from '../auth/expiry';
 import { resetCodeJob } from '../auth/recovery';
 import { pruneRetryKeys } from '../http/idempotency';
 import { pruneRateWindows } from '../http/rateLimit';
+import { pruneIntakeReceipts } from '../intake/receive';
 import { pruneVehicleMoves } from '../vehicles/list';
+import { sweepPhotosJob } from '../photos/sweep';
 import type { Job } from './queue';
 
 export const pruneJob: Job = {
@@ -12,8 +15,15 @@ export const pruneJob: Job = {
     await pruneRetryKeys(db);
     await pruneRateWindows(db);
     await pruneVehicleMoves(db);
+    await pruneIntakeReceipts(db);
     await pruneSessionsAndCodes(db);
   },
 };
 
-export const JOBS: Job[] = [resetCodeJob, pruneJob];
+export const JOBS: Job[] = [
+  alertJob,
+  reminderJob,
+  sweepPhotosJob,
+  resetCodeJob,
+  pruneJob,
+];

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { LeadActivity, LeadStatus } from '@lotlight/domain/lead';
 
 export interface LeadTables {
@@ -9,6 +9,7 @@ export interface LeadTables {
     buyerName: string;
     buyerPhone: string | null;
     buyerEmail: string | null;
+    searchText: Generated<string>;
     message: Generated<string>;
     source: Generated<string>;
     status: Generated<LeadStatus>;
@@ -18,6 +19,8 @@ export interface LeadTables {
     followUpOn: string | null;
     waitingSince: string | null;
     firstResponseAt: string | null;
+    remindedOf: string | null;
+    inquiredAt: Generated<string>;
     erasedAt: string | null;
     createdAt: Generated<string>;
     updatedAt: Generated<string>;
@@ -33,4 +36,19 @@ export interface LeadTables {
     userId: string | null;
     at: Generated<string>;
   };
+  leadCounts: {
+    dealershipId: string;
+    assigneeId: string | null;
+    status: LeadStatus;
+    count: number;
+  };
+  intakeKeys: { dealershipId: string; key: string };
+  intakeReceipts: {
+    dealershipId: string;
+    fingerprint: Buffer;
+    leadId: string;
+    at: Generated<string>;
+  };
 }
+
+export type LeadRow = Selectable<LeadTables['leads']>;

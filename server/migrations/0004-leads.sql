@@ -5,6 +5,7 @@ create table leads (
   buyer_name text not null,
   buyer_phone text,
   buyer_email text,
+  search_text text not null default '',
   message text not null default '',
   source text not null default '',
   status text not null default 'new' check (status in ('new', 'contacted', 'qualified', 'won', 'lost')),
@@ -13,7 +14,10 @@ create table leads (
   assignee_id uuid,
   follow_up_on date,
   waiting_since timestamptz(3),
+  -- The wait that owners and managers have been reminded of.
+  reminded_of timestamptz(3),
   first_response_at timestamptz(3),
+  inquired_at timestamptz(3) not null default now(),
   erased_at timestamptz(3),
   created_at timestamptz(3) not null default now(),
   updated_at timestamptz(3) not null default now(),
@@ -21,6 +25,16 @@ create table leads (
   -- Removing someone from the staff frees their leads.
   foreign key (assignee_id, dealership_id) references memberships on delete set null (assignee_id)
 );
+create index leads_by_status on leads (dealership_id, status, inquired_at, id);
+create index leads_by_assignee on leads (dealership_id, assignee_id, status, inquired_at, id)
+  where assignee_id is not null;
+create index leads_by_vehicle on leads (vehicle_id) where vehicle_id is not null;
+create index leads_to_follow_up on leads (dealership_id, follow_up_on) include (status, assignee_id)
+  where follow_up_on is not null;
+create index leads_search on leads using gin (search_keys(dealership_id, search_text))
+  with (gin_pending_list_limit = 128);
+create index leads_by_arrival on leads (dealership_id, created_at) include (first_response_at);
+create index leads_waiting on leads (dealership_id) where waiting_since is not null;
 
 create table lead_activities (
   id uuid primary key default gen_random_uuid(),
@@ -35,3 +49,71 @@ create table lead_activities (
 );
 create index on lead_activities (lead_id, at);
 create index on lead_activities (dealership_id, at);
+
+-- Kept by triggers, so that the tabs' counts cost the same for any number of leads.
+create table lead_counts (
+  dealership_id uuid not null references dealerships,
+  assignee_id uuid,
+  status text not null,
+  count integer not null,
+  unique nulls not distinct (dealership_id, assignee_id, status)
+);
+
+create function add_lead_counts(changes lead_counts[]) returns void language sql as $$
+  insert into lead_counts as counts
+  select dealership_id, assignee_id, status, sum(count) from unnest(changes)
+  group by 1, 2, 3 having sum(count) <> 0
+  order by 1, 2, 3 -- one locking order, so opposite moves cannot deadlock
+  on conflict (dealership_id, assignee_id, status) do update set count = counts.count + excluded.count
+$$;
+
+create function count_leads() returns trigger language plpgsql as $$
+declare
+  changes lead_counts[] := '{}';
+begin
+  if tg_op <> 'DELETE' then
+    changes := changes || array(
+      select (dealership_id, assignee_id, status, count(*))::lead_counts
+      from new_rows group by dealership_id, assignee_id, status);
+  end if;
+  if tg_op <> 'INSERT' then
+    changes := changes || array(
+      select (dealership_id, assignee_id, status, -count(*))::lead_counts
+      from old_rows group by dealership_id, assignee_id, status);
+  end if;
+  perform add_lead_counts(changes);
+  return null;
+end $$;
+
+create trigger count_inserted after insert on leads
+  referencing new table as new_rows execute function count_leads();
+create trigger count_updated after update on leads
+  referencing old table as old_rows new table as new_rows execute function count_leads();
+create trigger count_deleted after delete on leads
+  referencing old table as old_rows execute function count_leads();
+
+create table intake_keys (
+  dealership_id uuid primary key references dealerships,
+  key text not null unique
+);
+
+create table intake_receipts (
+  dealership_id uuid not null references dealerships,
+  fingerprint bytea not null,
+  lead_id uuid not null references leads,
+  at timestamptz(3) not null default now(),
+  primary key (dealership_id, fingerprint)
+);
+
+-- However a session or a membership changes, that user's live streams hear of it.
+create function announce_access() returns trigger language plpgsql as $$
+begin
+  perform pg_notify('lotlight_live',
+    json_build_object('topic', 'access', 'id', coalesce(new.user_id, old.user_id))::text);
+  return null;
+end $$;
+
+create trigger announce_access after delete on sessions
+  for each row execute function announce_access();
+create trigger announce_access after insert or update or delete on memberships
+  for each row execute function announce_access();

@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { eventually } from '../../../test/support/eventually';
+import { serverForTests } from '../../../test/support/testServer';
+import { openContext } from '../../context';
+import { startServer } from '../../start';
+import { LIVE_CHANNEL } from '../announce';
+
+const server = serverForTests();
+
+async function watch(member, url = server.url) {
+  const response = await fetch(`${url}/live`, { headers: member.headers });
+  let text = '';
+  const ended = (async () => {
+    for await (const chunk of response.body) {
+      text += Buffer.from(chunk);
+    }
+  })();
+  const changes = () =>
+    [...text.matchAll(/^data: (.*)\n/gm)].map(([, data]) => JSON.parse(data));
+  return {
+    status: response.status,
+    ended,
+    hears: expected => eventually(() => expect(changes()).toEqual(expected)),
+  };
+}
+
+test("an app hears of its own dealership's changes, and of leads only if it may", async () => {
+  const [owner, rival] = [await server.addMember(), await server.addMember()];
+  const clerk = await server.addMember('sales', {
+    dealership: owner.dealership,
+    permissions: { workLeads: false },
+  });
+  const [owners, clerks] = [await watch(owner), await watch(clerk)];
+
+  await rival.addLead();
+  const lead = { topic: 'leads', id: (await owner.addLead()).id };
+  const car = { topic: 'vehicles', id: (await owner.addVehicle()).id };
+
+  await owners.hears([lead, car]);
+  await clerks.hears([car]);
+});
+
+test('changes reach apps on another instance, whose streams do not hold up its shutdown', async () => {
+  const owner = await server.addMember();
+  const other = await startServer(
+    await openContext(server.context.settings, server.context.log),
+  );
+  const stream = await watch(owner, other.url);
+  try {
+    await stream.hears([{ topic: 'leads', id: (await owner.addLead()).id }]);
+  } finally {
+    await other.close();
+  }
+  await stream.ended;
+});
+
+test.each([
+  ['memberships', 403],
+  ['sessions', 401],
+])('a stream ends with its row in %s', async (table, status) => {
+  const sam = await server.addMember('sales');
+  const stream = await watch(sam);
+  await server.db.deleteFrom(table).where('userId', '=', sam.user.id).execute();
+
+  await stream.ended;
+  await stream.hears([{ topic: 'access', id: sam.user.id }]);
+  expect((await watch(sam)).status).toBe(status);
+});
+
+test('streams end when the database connection drops, and new ones work', async () => {
+  const owner = await server.addMember();
+  const before = await watch(owner);
+  await sql`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and application_name = ${LIVE_CHANNEL}`.execute(
+    server.db,
+  );
+  await before.ended;
+
+  const after = await watch(owner);
+  await after.hears([{ topic: 'leads', id: (await owner.addLead()).id }]);
+});

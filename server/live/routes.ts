@@ -1,0 +1,65 @@
+import { PassThrough } from 'node:stream';
+import { Refusal } from '@lotlight/domain/errors';
+import { LIMITS } from '@lotlight/domain/limits';
+import type { Member } from '../auth/identify';
+import type { Routes } from '../http/routes';
+import { createHub, type Watcher } from './hub';
+
+function openStream(member: Member, watchers: Set<Watcher>) {
+  const stream = new PassThrough();
+  const endsAt = Date.now() + LIMITS.liveStreamMinutes * 60_000;
+  const write = (text: string) => {
+    // An app that stopped reading is dropped rather than buffered for.
+    if (!stream.write(`${text}\n\n`)) {
+      watchers.delete(watcher);
+      stream.destroy();
+    }
+  };
+  const watcher: Watcher = {
+    member,
+    tell: change => write(`data: ${JSON.stringify(change)}`),
+    keepAlive: () => (Date.now() < endsAt ? write(':') : watcher.end()),
+    end() {
+      watchers.delete(watcher);
+      stream.end();
+    },
+  };
+  stream.on('close', () => watchers.delete(watcher));
+  watchers.add(watcher);
+  write(': listening');
+  return stream;
+}
+
+export const liveRoutes: Routes = async (app, context) => {
+  const hub = createHub(context);
+  let isClosing = false;
+  app.addHook('preClose', () => {
+    isClosing = true;
+    return hub.close();
+  });
+
+  app.get(
+    '/live',
+    {
+      config: { access: 'member' },
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Server-sent events that name the cars and leads that change',
+      },
+    },
+    async (request, reply) => {
+      if (!isClosing) {
+        await hub.listening();
+      }
+      if (isClosing) {
+        throw new Refusal('unavailable', 'The server is restarting');
+      }
+      return reply
+        .type('text/event-stream')
+        .header('cache-control', 'no-store, no-transform')
+        .header('x-accel-buffering', 'no')
+        .header('connection', 'close')
+        .send(openStream(request.member, hub.watchers));
+    },
+  );
+};
