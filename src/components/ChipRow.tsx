@@ -56,6 +56,6 @@ export function ChipRow<Value>({
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', columnGap: space.sm },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { maxWidth: '100%', flexWrap: 'wrap' },
   inset: { paddingHorizontal: space.gutter },
 });

@@ -12,6 +12,7 @@ import type { HttpClient } from '../services/http/client';
 import type { SessionKeeper } from '../services/session/sessionKeeper';
 import { useDealerships } from '../stores/dealerships';
 import { cancelDialog } from '../stores/dialog';
+import { currentIdentity } from '../stores/identity';
 import { useSession } from '../stores/session';
 import { toast } from '../utils/toast';
 
@@ -48,6 +49,7 @@ function Scope({ http, children }: IdentityScopeProps) {
       client={queryClient}
       persistOptions={persistOptions}
       onSuccess={() => {
+        // Saved answers show at once, but are always asked for again.
         void queryClient.invalidateQueries({ refetchType: 'none' });
       }}
     >
@@ -57,12 +59,7 @@ function Scope({ http, children }: IdentityScopeProps) {
 }
 
 function openScope(http: HttpClient, keeper: SessionKeeper) {
-  const { generation, session } = useSession.getState();
-  const dealershipId = useDealerships.getState().activeId;
-  const isCurrent = () =>
-    useSession.getState().generation === generation &&
-    useDealerships.getState().activeId === dealershipId;
-
+  const { userId, dealershipId, isCurrent } = currentIdentity();
   const queryClient = createQueryClient();
   const onForbidden = (refusal: unknown) => {
     if (hasCode(refusal, 'forbidden')) {

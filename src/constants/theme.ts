@@ -116,6 +116,8 @@ export const sizes = {
   emblem: 64,
   photoTile: 120,
   rowPhoto: 124,
+  figureTile: 134,
+  chart: 190,
   handleWidth: 36,
   handleHeight: 4,
   dialogWidth: 400,

@@ -28,9 +28,10 @@ export function readLink(url: string | null): IncomingLinks {
   if (!url?.startsWith(APP_LINK_PREFIX)) {
     return {};
   }
+  // A browser keeps the fragment of an address through its redirects.
+  const path = url.slice(APP_LINK_PREFIX.length).replace(/#.*/, '');
   try {
-    const route = getStateFromPath(url.slice(APP_LINK_PREFIX.length), PATHS)
-      ?.routes[0];
+    const route = getStateFromPath(path, PATHS)?.routes[0];
     return route ? linksSchema.parse({ [route.name]: route.params }) : {};
   } catch {
     return {};

@@ -65,6 +65,7 @@ export function dealershipFormat({
     dayOf: (instant: string | number | Date) => dayOf(instant, timeZone),
     today,
     date,
+    longDay: (day: string) => format(parseISO(day), 'EEEE, MMMM d'),
     dateTime: (instant: string) =>
       `${date(instant)}, ${clock.format(new Date(instant))}`,
     ago,
