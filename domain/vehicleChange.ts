@@ -62,7 +62,7 @@ function nextSale(
   const stray = (['soldPriceCents', 'soldAt'] as const).find(
     field => (changes[field] ?? null) !== null,
   );
-  if (stray && before.status !== 'sold') {
+  if (stray && !changes.status) {
     throw invalidField(stray, 'Mark the vehicle as sold first');
   }
   return { status, ...UNSOLD };
