@@ -10,6 +10,7 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import { notFound } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import { aiRoutes } from './ai/routes';
+import { googleRoutes } from './auth/google/routes';
 import { authRoutes } from './auth/routes';
 import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
@@ -22,6 +23,7 @@ import type { Routes } from './http/routes';
 import { intakeRoutes } from './intake/routes';
 import { leadRoutes } from './leads/routes';
 import { liveRoutes } from './live/routes';
+import { officeRoutes } from './office/routes';
 import { photoRoutes } from './photos/routes';
 import { vehicleRoutes } from './vehicles/routes';
 

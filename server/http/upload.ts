@@ -1,0 +1,34 @@
+import { invalidField, Refusal } from '@lotlight/domain/errors';
+import type { FastifyRequest } from 'fastify';
+
+export const megabytes = (bytes: number) => `${bytes / 2 ** 20} MB`;
+
+/** The one file of a multipart request. The route needs @fastify/multipart. */
+export async function receiveFile(
+  request: FastifyRequest,
+  field: string,
+  limitBytes: number,
+): Promise<{ name: string; bytes: Buffer }> {
+  const missing = () =>
+    invalidField(field, `Send one file as the multipart field "${field}"`);
+  try {
+    const part = await request.file({
+      limits: { fileSize: limitBytes, files: 1, fields: 10, fieldSize: 1_000 },
+      throwFileSizeLimit: false,
+    });
+    const bytes = await part?.toBuffer();
+    if (part?.fieldname !== field || !bytes) {
+      throw missing();
+    }
+    if (part.file.truncated) {
+      throw new Refusal(
+        'too_large',
+        `The file is larger than ${megabytes(limitBytes)}`,
+      );
+    }
+    return { name: part.filename ?? '', bytes };
+  } catch (error) {
+    // The parser reports a malformed or broken-off body with plain errors.
+    throw error instanceof Refusal ? error : missing();
+  }
+}
