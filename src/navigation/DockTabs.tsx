@@ -4,6 +4,8 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useLeadLink } from '../hooks/useLeadLink';
 import { useMembership } from '../hooks/useMembership';
+import { DashboardScreen } from '../screens/DashboardScreen';
+import { InventoryScreen } from '../screens/InventoryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabRoutes } from '../types/navigation';
 import { Dock } from './Dock';
@@ -18,7 +20,10 @@ export function DockTabs() {
   useLeadLink();
   return (
     <Tab.Navigator {...navigatorProps} tabBar={renderDock}>
-      {permissions.viewDashboard && null}
+      {permissions.viewDashboard && (
+        <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      )}
+      <Tab.Screen name="Inventory" component={InventoryScreen} />
       {permissions.workLeads && null}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

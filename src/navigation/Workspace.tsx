@@ -1,6 +1,7 @@
 import { useForgetLeads } from '../hooks/useForgetLeads';
 import { useMembershipsQuery } from '../hooks/useMemberships';
 import { usePhotoUploads } from '../hooks/usePhotoUploads';
+import { useKeepLot } from '../hooks/useVehicles';
 import { WorkspaceStack } from './WorkspaceStack';
 
 /** A dealership's screens, and what runs behind them for as long as it is active. */
@@ -8,5 +9,6 @@ export function Workspace() {
   useMembershipsQuery();
   useForgetLeads();
   usePhotoUploads();
+  useKeepLot();
   return <WorkspaceStack />;
 }

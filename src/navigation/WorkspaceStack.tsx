@@ -1,6 +1,8 @@
 import { useMembership } from '../hooks/useMembership';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { EditVehicleScreen } from '../screens/EditVehicleScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
+import { VehicleDetailScreen } from '../screens/VehicleDetailScreen';
 import { DockTabs } from './DockTabs';
 import { navigatorProps } from './options';
 import { Stack } from './Stack';
@@ -13,7 +15,12 @@ export function WorkspaceStack() {
       <Stack.Screen name="Tabs" component={DockTabs} />
       <Stack.Screen name="Switcher" component={SwitcherScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-      {permissions.editVehicles && <></>}
+      <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
+      {permissions.editVehicles && (
+        <>
+          <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
+        </>
+      )}
       {permissions.workLeads && <></>}
     </Stack.Navigator>
   );
