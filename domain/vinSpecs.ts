@@ -31,12 +31,16 @@ export const vinSpecsSchema = z.object({
 });
 export type VinSpecs = z.infer<typeof vinSpecsSchema>;
 
-/** The specs that hold whichever option is right, given the trim if known. */
-export function settledSpecs({ options }: VinSpecs, trim = ''): Specs {
+function optionsFor({ options }: VinSpecs, trim: string) {
   const named = options.filter(
     option => option.trim.toLowerCase() === trim.toLowerCase(),
   );
-  const [first, ...others] = named.length > 0 ? named : options;
+  return named.length > 0 ? named : options;
+}
+
+/** The specs that hold whichever option is right, given the trim if known. */
+export function settledSpecs(decoded: VinSpecs, trim = ''): Specs {
+  const [first, ...others] = optionsFor(decoded, trim);
   const specs = { ...(first?.specs ?? UNKNOWN_SPECS) };
   for (const key of SPEC_KEYS) {
     if (others.some(option => option.specs[key] !== specs[key])) {
@@ -44,4 +48,16 @@ export function settledSpecs({ options }: VinSpecs, trim = ''): Specs {
     }
   }
   return specs;
+}
+
+/** For each spec that those options leave open, the values they allow. */
+export function openChoices(decoded: VinSpecs, trim = ''): SpecChoices {
+  const options = optionsFor(decoded, trim);
+  const allowed = SPEC_KEYS.map(key => {
+    const values = options.flatMap<string | number>(
+      ({ specs, choices }) => choices[key] ?? specs[key] ?? [],
+    );
+    return [key, [...new Set(values)]] as const;
+  });
+  return Object.fromEntries(allowed.filter(([, values]) => values.length > 1));
 }

@@ -1,4 +1,5 @@
 import { useMembership } from '../hooks/useMembership';
+import { AddVehicleScreen } from '../screens/AddVehicleScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { EditVehicleScreen } from '../screens/EditVehicleScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
@@ -18,6 +19,7 @@ export function WorkspaceStack() {
       <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
       {permissions.editVehicles && (
         <>
+          <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
           <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
         </>
       )}

@@ -1,0 +1,18 @@
+import type { VinSpecs } from '@lotlight/domain/vinSpecs';
+import type { VehicleFormValues } from '../utils/vehicleForm';
+
+/** What is known of a VIN: first from the device alone, then from the server. */
+export interface VinLookup extends VinSpecs {
+  vin: string;
+  status: 'loading' | 'answered' | 'failed';
+}
+
+/** How the vehicle is being identified, or null before that is settled. */
+export type IdentitySource = VinLookup | 'manual' | null;
+
+export interface VehicleDraft {
+  /** Counted from 0. */
+  step: number;
+  source: IdentitySource;
+  values: VehicleFormValues;
+}

@@ -1,0 +1,76 @@
+import { SPEC_KEYS } from '@lotlight/domain/vehicle';
+import { modelYear } from '@lotlight/domain/vin';
+import { settledSpecs, type VinOption } from '@lotlight/domain/vinSpecs';
+import { makesForVin } from '@lotlight/domain/wmi';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { VehicleDraft, VinLookup } from '../types/draft';
+import {
+  EMPTY_VEHICLE_FORM,
+  specsToForm,
+  type VehicleFormValues,
+} from './vehicleForm';
+
+export const EMPTY_DRAFT: VehicleDraft = {
+  step: 0,
+  source: null,
+  values: EMPTY_VEHICLE_FORM,
+};
+
+export const isBlank = (values: VehicleFormValues) =>
+  replaceEqualDeep(EMPTY_VEHICLE_FORM, values) === EMPTY_VEHICLE_FORM;
+
+export const joinKnown = (
+  parts: readonly (string | number | null)[],
+  separator = ' ',
+) => parts.filter(Boolean).join(separator);
+
+/** The one name that all share, or none. */
+const agreed = ([first = '', ...others]: string[]) =>
+  others.every(name => name === first) ? first : '';
+
+export const lookUpOnDevice = (vin: string): VinLookup => ({
+  vin,
+  status: 'loading',
+  year: modelYear(vin),
+  make: agreed(makesForVin(vin)) || null,
+  options: [],
+});
+
+/** What a lookup settles before anyone has picked one of its options. */
+export const settledValues = (lookup: VinLookup) => ({
+  vin: lookup.vin,
+  chassisNumber: '',
+  year: String(lookup.year ?? ''),
+  make: lookup.make ?? '',
+  model: agreed(lookup.options.map(({ model }) => model)),
+  trim: agreed(lookup.options.map(({ trim }) => trim)),
+  specs: specsToForm(settledSpecs(lookup)),
+});
+
+/** An answer without options erases nothing that was entered while offline. */
+export const answeredValues = (
+  lookup: VinLookup,
+  current: VehicleFormValues,
+) =>
+  lookup.options.length > 0
+    ? settledValues(lookup)
+    : { make: current.make || (lookup.make ?? '') };
+
+/** Picking an option replaces what others prefilled, not what the user entered. */
+export function pickedValues(
+  { model, trim, specs: picked }: VinOption,
+  options: VinOption[],
+  current: VehicleFormValues['specs'],
+) {
+  const prefills = options.map(option => specsToForm(option.specs));
+  const specs = specsToForm(picked);
+  for (const key of SPEC_KEYS) {
+    if (
+      current[key] &&
+      prefills.every(prefill => prefill[key] !== current[key])
+    ) {
+      specs[key] = current[key];
+    }
+  }
+  return { model, trim, specs };
+}
