@@ -104,6 +104,7 @@ export const googleStartSchema = z.object({
 export const GOOGLE_FAILURES = [
   'cancelled',
   'unknown_account',
+  'unavailable',
   'failed',
 ] as const;
 export type GoogleFailure = (typeof GOOGLE_FAILURES)[number];

@@ -2,8 +2,10 @@ import { build } from 'esbuild';
 import { exitWithCause } from '../server/exit';
 import { dependencies } from '../server/package.json';
 import { serverPath } from '../server/paths';
+import { buildOfficeAssets } from './officeAssets';
 
 async function buildServer() {
+  await buildOfficeAssets();
   await build({
     entryPoints: {
       main: serverPath('main.ts'),

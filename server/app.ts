@@ -36,6 +36,8 @@ const SUBJECTS: Routes[] = [
   intakeRoutes,
   liveRoutes,
   authRoutes,
+  googleRoutes,
+  officeRoutes,
   catalogRoutes,
   operationRoutes,
 ];

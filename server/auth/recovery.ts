@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { invalidField, Refusal } from '@lotlight/domain/errors';
+import { invalidField } from '@lotlight/domain/errors';
 import { LIMITS, RATES } from '@lotlight/domain/limits';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 import { logAccountEvent } from '../dealerships/accessLog';
 import { spendRate } from '../http/rateLimit';
 import { defineJob } from '../jobs/queue';
-import { sendMail } from '../mail/sendMail';
+import { checkMail, sendMail } from '../mail/sendMail';
 import type { Caller } from './identify';
 import { issueCode, limitMailedCodes, redeemCode } from './mailedCodes';
 import { resetCodeMail } from './mails';
@@ -41,9 +41,7 @@ export const resetCodeJob = defineJob(
 export async function requestReset(context: Context, claimant: Claimant) {
   const { db } = context;
   await limitNetwork(db, claimant.ip);
-  if (!context.settings.SMTP_URL) {
-    throw new Refusal('unavailable', "This server isn't set up to send email");
-  }
+  await checkMail(context);
   await limitMailedCodes(db, claimant);
   await resetCodeJob.enqueue(db, {
     email: claimant.email,

@@ -2,10 +2,6 @@ import { z } from 'zod';
 import { distanceUnitSchema } from '@lotlight/domain/account';
 import { requiredText, text } from '@lotlight/domain/fields';
 
-export const TIME_ZONES = [
-  ...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC']),
-];
-
 /**
  * The zone's usual name. Abbreviations and offsets are turned down: they know no
  * daylight saving, and PostgreSQL reads an offset's sign the other way round.
@@ -35,8 +31,3 @@ export const newDealershipSchema = z.object({
     .pipe(z.string('Use a time zone name, like America/Chicago')),
   distanceUnit: text().toLowerCase().pipe(distanceUnitSchema),
 });
-
-export const dealershipDetailsSchema = newDealershipSchema.omit({
-  currency: true,
-});
-export type DealershipDetails = z.infer<typeof dealershipDetailsSchema>;

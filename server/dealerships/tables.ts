@@ -2,6 +2,16 @@ import type { Generated } from 'kysely';
 import type { Permissions, Role } from '@lotlight/domain/access';
 import type { DistanceUnit } from '@lotlight/domain/account';
 
+export const ACCESS_EVENTS = [
+  'sign_in',
+  'permissions',
+  'consent',
+  'erasure',
+  'export',
+  'import',
+  'settings',
+] as const;
+
 export interface DealershipTables {
   dealerships: {
     id: Generated<string>;
@@ -23,14 +33,7 @@ export interface DealershipTables {
     dealershipId: string;
     /** Null for an operator's command. */
     userId: string | null;
-    event:
-      | 'sign_in'
-      | 'permissions'
-      | 'consent'
-      | 'erasure'
-      | 'export'
-      | 'import'
-      | 'settings';
+    event: (typeof ACCESS_EVENTS)[number];
     detail: string;
     at: Generated<string>;
   };

@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import { Refusal } from '@lotlight/domain/errors';
 import type { Context } from '../context';
 
@@ -8,7 +8,10 @@ export interface Mail {
   text: string;
 }
 
-export async function sendMail({ settings, log }: Context, mail: Mail) {
+async function withSmtp(
+  { settings, log }: Context,
+  talk: (transport: Transporter) => Promise<unknown>,
+) {
   if (!settings.SMTP_URL) {
     throw new Refusal(
       'unavailable',
@@ -22,7 +25,7 @@ export async function sendMail({ settings, log }: Context, mail: Mail) {
     socketTimeout: 15_000,
   });
   try {
-    await transport.sendMail({ ...mail, from: settings.MAIL_FROM });
+    await talk(transport);
   } catch (err) {
     log.error({ err }, 'mail not sent');
     throw new Refusal(
@@ -31,3 +34,12 @@ export async function sendMail({ settings, log }: Context, mail: Mail) {
     );
   }
 }
+
+export const sendMail = (context: Context, mail: Mail) =>
+  withSmtp(context, transport =>
+    transport.sendMail({ ...mail, from: context.settings.MAIL_FROM }),
+  );
+
+/** Fails as sending would if mail is down, and sends nothing. */
+export const checkMail = (context: Context) =>
+  withSmtp(context, transport => transport.verify());

@@ -1,5 +1,5 @@
 import type { User } from '@lotlight/domain/account';
-import { Refusal } from '@lotlight/domain/errors';
+import { notFound } from '@lotlight/domain/errors';
 import { LIMITS, RATES } from '@lotlight/domain/limits';
 import { after, NOW } from '../auth/expiry';
 import { hashPassword } from '../auth/passwords';
@@ -10,8 +10,6 @@ import { logAccountEvent } from '../dealerships/accessLog';
 import { spendRate } from '../http/rateLimit';
 import { sendMail } from '../mail/sendMail';
 import { digest, newSecret } from '../secrets';
-
-export const INVITATION_PATH = '/office/invitation';
 
 interface Inviter {
   user: User;
@@ -33,7 +31,7 @@ async function issueLink(
       expiresAt: after(LIMITS.invitationDays, 'days'),
     })
     .execute();
-  return `${settings.PUBLIC_URL}${INVITATION_PATH}/${token}`;
+  return `${settings.PUBLIC_URL}/office/invitation/${token}`;
 }
 
 /**
@@ -83,14 +81,10 @@ const inviteeOf = (db: Db, token: string) =>
     .where('passwordHash', 'is', null)
     .where('googleSub', 'is', null);
 
-const usedOrExpired = () =>
-  new Refusal(
-    'not_found',
-    'This invitation has been used or has expired. Ask for a new one, or choose "Forgot password" in the app',
-  );
+const usedOrExpired = () => notFound('Invitation');
 
-export const getInvitee = (db: Db, token: string): Promise<User> =>
-  inviteeOf(db, token).executeTakeFirstOrThrow(usedOrExpired);
+export const findInvitee = (db: Db, token: string): Promise<User | undefined> =>
+  inviteeOf(db, token).executeTakeFirst();
 
 export const acceptInvitation = (
   db: Db,
@@ -107,5 +101,4 @@ export const acceptInvitation = (
       .where('id', '=', user.id)
       .execute();
     await logAccountEvent(trx, user.id, 'Accepted the invitation');
-    return user;
   });

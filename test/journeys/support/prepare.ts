@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PREVIEW_CONFIG_FILE } from '../../../dev/previewConfig';
+import { buildOfficeAssets } from '../../../scripts/officeAssets';
 import {
   createTemplateDatabase,
   dropTemplateDatabase,
@@ -17,6 +18,7 @@ export default async function prepare() {
     logLevel: 'error',
     build: { outDir },
   });
+  await buildOfficeAssets();
   await createTemplateDatabase();
   return async () => {
     await dropTemplateDatabase();
