@@ -11,6 +11,12 @@ export const REMINDER_MINUTES = 30;
 export const isDue = (lead: Pick<Lead, 'followUpOn'>, today: string) =>
   lead.followUpOn !== null && lead.followUpOn <= today;
 
+/** Someone who enters a lead and keeps it is already talking to its buyer. */
+export const startsWaiting = (
+  { status = 'new', assigneeId }: Partial<Progress>,
+  enteredBy: string | null,
+) => status === 'new' && (!enteredBy || assigneeId !== enteredBy);
+
 /**
  * Whoever first moves or schedules an unassigned lead takes it. Leaving "new"
  * ends the buyer's wait, and a closed lead has nothing to follow up.

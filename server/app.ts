@@ -11,6 +11,7 @@ import { notFound } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import { aiRoutes } from './ai/routes';
 import { googleRoutes } from './auth/google/routes';
+import { alertLinkRoutes } from './alerts/linkPage';
 import { authRoutes } from './auth/routes';
 import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
@@ -34,6 +35,7 @@ const SUBJECTS: Routes[] = [
   dashboardRoutes,
   leadRoutes,
   intakeRoutes,
+  alertLinkRoutes,
   liveRoutes,
   authRoutes,
   googleRoutes,

@@ -72,10 +72,7 @@ export const reminderJob = defineJob(
     }),
 );
 
-/**
- * Tells whoever has a waiting lead, or everyone if nobody does, and sets its
- * reminder. Someone who enters a lead and keeps it needs neither.
- */
+/** Tells whoever has a waiting lead, or everyone if nobody does, and sets its reminder. */
 export async function queueAlerts(
   trx: Db,
   lead: LeadRow,
@@ -83,7 +80,7 @@ export async function queueAlerts(
   enteredBy: string | null = null,
 ) {
   const { dealershipId, assigneeId, waitingSince } = lead;
-  if (!waitingSince || (enteredBy && enteredBy === assigneeId)) {
+  if (!waitingSince) {
     return;
   }
   const about = { dealershipId, leadId: lead.id };

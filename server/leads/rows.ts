@@ -1,6 +1,7 @@
 import { sql, type Insertable, type UpdateObject } from 'kysely';
 import { notFound } from '@lotlight/domain/errors';
 import { phoneKey, type Buyer } from '@lotlight/domain/leadBuyer';
+import { startsWaiting } from '@lotlight/domain/leadProgress';
 import { leadSearchTerms, leadSearchText } from '@lotlight/domain/leadSearch';
 import type { Db } from '../db/connect';
 import type { Tables } from '../db/schema';
@@ -59,13 +60,12 @@ export async function insertLead(
   values: Insertable<LeadTables['leads']> & Buyer,
   userId: string | null,
 ) {
-  const { status = 'new' } = values;
   const lead = await trx
     .insertInto('leads')
     .values({
       ...values,
       searchText: leadSearchText(values),
-      waitingSince: status === 'new' ? NOW : null,
+      waitingSince: startsWaiting(values, userId) ? NOW : null,
     })
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -3,9 +3,11 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useLeadLink } from '../hooks/useLeadLink';
+import { useLeadCounts } from '../hooks/useLeads';
 import { useMembership } from '../hooks/useMembership';
 import { DashboardScreen } from '../screens/DashboardScreen';
 import { InventoryScreen } from '../screens/InventoryScreen';
+import { LeadsScreen } from '../screens/LeadsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabRoutes } from '../types/navigation';
 import { Dock } from './Dock';
@@ -17,6 +19,7 @@ const renderDock = (props: BottomTabBarProps) => <Dock {...props} />;
 
 export function DockTabs() {
   const { permissions } = useMembership();
+  const newLeads = useLeadCounts()?.new;
   useLeadLink();
   return (
     <Tab.Navigator {...navigatorProps} tabBar={renderDock}>
@@ -24,7 +27,13 @@ export function DockTabs() {
         <Tab.Screen name="Dashboard" component={DashboardScreen} />
       )}
       <Tab.Screen name="Inventory" component={InventoryScreen} />
-      {permissions.workLeads && null}
+      {permissions.workLeads && (
+        <Tab.Screen
+          name="Leads"
+          component={LeadsScreen}
+          options={{ tabBarBadge: newLeads || undefined }}
+        />
+      )}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

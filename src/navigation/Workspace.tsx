@@ -1,4 +1,5 @@
 import { useForgetLeads } from '../hooks/useForgetLeads';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMembershipsQuery } from '../hooks/useMemberships';
 import { usePhotoUploads } from '../hooks/usePhotoUploads';
 import { useKeepLot } from '../hooks/useVehicles';
@@ -10,5 +11,6 @@ export function Workspace() {
   useForgetLeads();
   usePhotoUploads();
   useKeepLot();
+  useLiveUpdates();
   return <WorkspaceStack />;
 }

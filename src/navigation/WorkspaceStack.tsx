@@ -1,9 +1,13 @@
 import { useMembership } from '../hooks/useMembership';
+import { AddLeadScreen } from '../screens/AddLeadScreen';
 import { AddVehicleScreen } from '../screens/AddVehicleScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { EditLeadScreen } from '../screens/EditLeadScreen';
 import { EditVehicleScreen } from '../screens/EditVehicleScreen';
+import { LeadDetailScreen } from '../screens/LeadDetailScreen';
 import { SwitcherScreen } from '../screens/SwitcherScreen';
 import { VehicleDetailScreen } from '../screens/VehicleDetailScreen';
+import { VehicleLeadsScreen } from '../screens/VehicleLeadsScreen';
 import { DockTabs } from './DockTabs';
 import { navigatorProps } from './options';
 import { Stack } from './Stack';
@@ -23,7 +27,14 @@ export function WorkspaceStack() {
           <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
         </>
       )}
-      {permissions.workLeads && <></>}
+      {permissions.workLeads && (
+        <>
+          <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
+          <Stack.Screen name="VehicleLeads" component={VehicleLeadsScreen} />
+          <Stack.Screen name="AddLead" component={AddLeadScreen} />
+          <Stack.Screen name="EditLead" component={EditLeadScreen} />
+        </>
+      )}
     </Stack.Navigator>
   );
 }

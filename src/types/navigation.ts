@@ -24,6 +24,7 @@ export type StackRoutes = {
   AddVehicle: { vin?: string } | undefined;
   VehicleLeads: { vehicleId: string };
   LeadDetail: { leadId: string };
+  EditLead: { leadId: string };
   AddLead: { vehicleId?: string } | undefined;
 };
 

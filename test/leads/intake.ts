@@ -10,7 +10,7 @@ export async function intakeOf(server, member) {
     server.anonymous.post(`/intake/${key}`, body, { 'content-type': type });
   const transport = createTransport({
     host: LOOPBACK,
-    port: settings.LEAD_SMTP_PORT,
+    port: server.leadSmtpPort ?? settings.LEAD_SMTP_PORT,
   });
 
   return {

@@ -118,14 +118,12 @@ test('counts stay true under simultaneous moves and when staff leave', async () 
     fc.constantFrom(...LEAD_STATUSES),
   );
   const answers = await Promise.all(
-    fc
-      .sample(move, 60)
-      .map(([member, lead, status]) =>
-        member.patch(`/leads/${lead.id}`, {
-          status,
-          assigneeId: member.user.id,
-        }),
-      ),
+    fc.sample(move, 60).map(([member, lead, status]) =>
+      member.patch(`/leads/${lead.id}`, {
+        status,
+        assigneeId: member.user.id,
+      }),
+    ),
   );
   expect(answers.filter(answer => answer.status !== 200)).toEqual([]);
   await server.db

@@ -1,0 +1,98 @@
+import { LEAD_STATUSES } from '@lotlight/domain/lead';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { leadKeys, listedLeads } from '../services/cache/leadCache';
+import { BY_CURSOR } from '../services/cache/paging';
+import type { Api } from '../services/http/api';
+import * as leads from '../services/leads';
+import type { LeadSelection } from '../types/leads';
+import { isSelected, leadFromRow } from '../utils/leadLists';
+import { pause } from '../utils/pause';
+import { useApi } from './useApi';
+import { useMembership } from './useMembership';
+import { usePermission } from './usePermission';
+
+const TYPING_PAUSE_MS = 200;
+const UNUSED_SEARCH_MS = 60_000;
+
+const listOptions = (api: Api, selection: LeadSelection) =>
+  infiniteQueryOptions({
+    queryKey: leadKeys.list(selection),
+    queryFn: async ({ pageParam, signal }) => {
+      // The next keystroke aborts the signal, and then nothing is sent.
+      if (selection.q && !pageParam) {
+        await pause(TYPING_PAUSE_MS);
+      }
+      return leads.listLeads(api, selection, pageParam, signal);
+    },
+    ...BY_CURSOR,
+    ...(selection.q && { gcTime: UNUSED_SEARCH_MS }),
+  });
+
+/** Until the server answers, or if it cannot, the rows come from other lists. */
+export function useLeadList(selection: LeadSelection) {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery(listOptions(useApi(), selection));
+  const rows =
+    query.data?.pages.flatMap(page => page.items) ??
+    listedLeads(queryClient).filter(lead => isSelected(lead, selection));
+  return { query, rows };
+}
+
+/** Loads each tab's first page, so that every tab opens at once. */
+export function usePrefetchLeadTabs() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    for (const status of LEAD_STATUSES) {
+      void queryClient.prefetchInfiniteQuery(listOptions(api, { status }));
+    }
+  }, [api, queryClient]);
+}
+
+export function useLeadCounts(selection: LeadSelection = {}) {
+  const api = useApi();
+  return useQuery({
+    queryKey: leadKeys.counts(selection),
+    queryFn: ({ signal }) => leads.countLeads(api, selection, signal),
+    placeholderData: keepPreviousData,
+    enabled: usePermission('workLeads'),
+  }).data;
+}
+
+export function useLead(id: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { dealership } = useMembership();
+  return useQuery({
+    queryKey: leadKeys.detail(id),
+    queryFn: ({ signal }) => leads.getLead(api, id, signal),
+    initialData: () => {
+      const row = listedLeads(queryClient).find(lead => lead.id === id);
+      return row && leadFromRow(row, dealership.id);
+    },
+    initialDataUpdatedAt: 0,
+  });
+}
+
+export function useTimeline(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: leadKeys.timeline(id),
+    queryFn: ({ signal }) => leads.getTimeline(api, id, signal),
+  });
+}
+
+export function useAssignees() {
+  const api = useApi();
+  return useQuery({
+    queryKey: leadKeys.assignees,
+    queryFn: ({ signal }) => leads.listAssignees(api, signal),
+  });
+}
