@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { Refusal } from '@lotlight/domain/errors';
-import { vehicleTitle, type Vehicle } from '@lotlight/domain/vehicle';
+import type { Vehicle } from '@lotlight/domain/vehicle';
+import {
+  duplicateStockNumber,
+  duplicateVin,
+} from '@lotlight/domain/vehicleDuplicates';
 import { violates, type Db } from '../db/connect';
-
-const ALREADY_STOCKED = 'Already in inventory';
 
 /** Turns the unique index's refusal of a VIN into one that names the car which has it. */
 export async function explainDuplicateVin(
@@ -21,10 +22,7 @@ export async function explainDuplicateVin(
     .where('vin', '=', vin)
     .where('removedAt', 'is', null)
     .executeTakeFirst();
-  throw new Refusal('duplicate_vin', ALREADY_STOCKED, {
-    vehicleId: holder?.id,
-    fields: { vin: ALREADY_STOCKED },
-  });
+  throw duplicateVin(holder?.id);
 }
 
 /** Only a car that has left the lot gives up its stock number. */
@@ -39,10 +37,6 @@ export async function refuseHeldStockNumber(trx: Db, car: Vehicle) {
     .where('id', '<>', car.id)
     .executeTakeFirst();
   if (holder) {
-    const message = `The ${vehicleTitle(holder)} has this stock number`;
-    throw new Refusal('duplicate_stock_number', message, {
-      vehicleId: holder.id,
-      fields: { stockNumber: message },
-    });
+    throw duplicateStockNumber(holder);
   }
 }

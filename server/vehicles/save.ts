@@ -12,6 +12,7 @@ import {
   type VehicleOutcome,
 } from '@lotlight/domain/vehicleChange';
 import type { Db } from '../db/connect';
+import { columnList, insertRows, rowsOf } from '../db/manyRows';
 import { assignStockNumbers } from './stockNumbers';
 
 export interface Author {
@@ -39,32 +40,6 @@ const EVENT_COLUMNS = [
   'dealershipId',
   'vehicleId',
 ] as const;
-
-const columnList = (columns: readonly string[], prefix = '') =>
-  sql.join(columns.map(column => sql.ref(prefix + column)));
-
-/** Any number of rows in one parameter, typed as the table's. */
-function rowsOf<T>(
-  table: string,
-  columns: readonly (keyof T & string)[],
-  rows: T[],
-) {
-  const names = columns.map(
-    key => [key, key.replace(/[A-Z]/g, '_$&').toLowerCase()] as const,
-  );
-  const records = rows.map(row =>
-    Object.fromEntries(names.map(([key, name]) => [name, row[key]])),
-  );
-  return sql`jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
-}
-
-const insertRows = <T>(
-  table: string,
-  columns: readonly (keyof T & string)[],
-  rows: T[],
-) => sql`
-  insert into ${sql.table(table)} (${columnList(columns)})
-  select ${columnList(columns)} from ${rowsOf(table, columns, rows)}`;
 
 async function saveHistory(
   trx: Db,

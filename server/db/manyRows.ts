@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+
+export const columnList = (columns: readonly string[], prefix = '') =>
+  sql.join(columns.map(column => sql.ref(prefix + column)));
+
+/** Any number of rows in one parameter, typed as the table's. */
+export function rowsOf<T>(
+  table: string,
+  columns: readonly (keyof T & string)[],
+  rows: T[],
+) {
+  const names = columns.map(
+    key => [key, key.replace(/[A-Z]/g, '_$&').toLowerCase()] as const,
+  );
+  const records = rows.map(row =>
+    Object.fromEntries(names.map(([key, name]) => [name, row[key]])),
+  );
+  return sql`jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+}
+
+export const insertRows = <T>(
+  table: string,
+  columns: readonly (keyof T & string)[],
+  rows: T[],
+) => sql`
+  insert into ${sql.table(table)} (${columnList(columns)})
+  select ${columnList(columns)} from ${rowsOf(table, columns, rows)}`;
