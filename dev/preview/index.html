@@ -10,6 +10,9 @@
     <title>Lotlight</title>
     <link rel="icon" href="data:," />
     <style>
+      * {
+        text-rendering: geometricPrecision;
+      }
       html,
       body,
       #root {

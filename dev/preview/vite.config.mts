@@ -36,7 +36,9 @@ const worklets: Plugin = {
         babelrc: false,
         configFile: false,
         retainLines: true,
-        parserOpts: { plugins: ['jsx'] },
+        parserOpts: {
+          plugins: id.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'],
+        },
         plugins: [
           ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
         ],

@@ -71,7 +71,7 @@ function openScope(http: HttpClient, keeper: SessionKeeper) {
     queryClient,
     api: createApi({ http, keeper, dealershipId, isCurrent, onForbidden }),
     persistOptions: createPersistOptions(
-      `${session?.user.id}:${dealershipId}`,
+      `${userId}:${dealershipId}`,
       () => dealershipId !== null && isCurrent(),
     ),
   };

@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Store from 'lucide-react-native/icons/store';
 import { StyleSheet, View } from 'react-native';
 import { version } from '../../package.json';
+import { AiConsentRow } from '../components/account/AiConsentRow';
 import { Initials } from '../components/account/Initials';
 import { LeadAlertsRow } from '../components/account/LeadAlertsRow';
 import { AppText } from '../components/AppText';
@@ -47,6 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             detail={ROLE_NAMES[role]}
             onPress={() => navigation.navigate('Switcher')}
           />
+          {permissions.editVehicles && <AiConsentRow />}
         </Card>
 
         <AppText variant="kicker" role="heading" style={styles.group}>

@@ -5,6 +5,7 @@ const googleFailures: Record<GoogleFailure, string> = {
   cancelled: 'Google sign-in was cancelled.',
   unknown_account:
     'No Lotlight account uses that Google address. Ask your dealership’s owner to invite you.',
+  unavailable: 'Google sign-in isn’t set up here. Use your password.',
   failed: 'Google sign-in didn’t work. Try again, or use your password.',
 };
 
