@@ -24,7 +24,7 @@ export function usePhotoSource(path: string | null | undefined) {
     setFailedAttempt(attempt);
     // An image cannot tell a 401 from other faults. This request can, and renews the token.
     void queryClient.refetchQueries(
-      { queryKey: membershipsKey, stale: true },
+      { queryKey: membershipsKey },
       { cancelRefetch: false },
     );
   }

@@ -1,3 +1,4 @@
+import type { UploadedVehicle } from '@lotlight/domain/photo';
 import type { Vehicle } from '@lotlight/domain/vehicle';
 import type { Api, RequestOptions } from './http/api';
 
@@ -12,7 +13,7 @@ export const uploadPhoto = (
   form: FormData,
   options: RequestOptions,
 ) =>
-  api.post<Vehicle>(albumPath(vehicleId), form, {
+  api.post<UploadedVehicle>(albumPath(vehicleId), form, {
     ...options,
     timeout: UPLOAD_TIMEOUT_MS,
     // Android refuses to send a form under axios's default type.

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { DeviceSwitches } from '../../dev/preview/device/switches';
 
 /** Every link that the app has opened, oldest first. */
@@ -19,10 +19,12 @@ function asFile(buffer: Buffer, index = 0) {
 }
 
 /** Puts a picture in front of the open camera. */
-export function showCamera(page: Page, picture: Buffer) {
-  return page
-    .getByLabel('Show the camera a picture')
-    .setInputFiles(asFile(picture));
+export async function showCamera(page: Page, picture: Buffer) {
+  const chooser = page.getByLabel('Show the camera a picture');
+  const element = await chooser.elementHandle();
+  await chooser.setInputFiles(asFile(picture));
+  // The stand-in empties its chooser once the picture is in view.
+  await expect.poll(() => element.evaluate(input => input.value)).toBe('');
 }
 
 /** Answers the photo library, which `open` opens, with these pictures. */

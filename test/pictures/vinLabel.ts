@@ -59,13 +59,14 @@ async function drawLabel(text: string, { symbology }: typeof STRAIGHT_ON) {
 
 /** Dims the picture towards its bottom and adds repeatable noise. */
 function addLightAndNoise(pixels: Buffer, noise: number) {
+  const lit = new Uint8ClampedArray(pixels.length);
   let seed = 1;
   for (let at = 0; at < pixels.length; at++) {
     seed = (seed * 48271) % 2147483647;
     const light = 0.9 - (0.3 * at) / pixels.length;
-    const value = 30 + pixels[at]! * light + (seed / 2 ** 30 - 1) * noise;
-    pixels[at] = Math.max(0, Math.min(255, value));
+    lit[at] = 30 + pixels[at]! * light + (seed / 1073741824 - 1) * noise;
   }
+  return lit;
 }
 
 /** What a phone held upright sees of a label: grey pixels, one byte each. */
@@ -95,8 +96,7 @@ export async function shootLabel(text: string, given: Shot = {}) {
     .extractChannel(0)
     .raw()
     .toBuffer();
-  addLightAndNoise(pixels, shot.noise);
-  return { pixels, ...raw };
+  return { pixels: addLightAndNoise(pixels, shot.noise), ...raw };
 }
 
 /** The same, as a PNG. */

@@ -55,6 +55,7 @@ export function Viewfinder({ torch, style, onReady }: ViewfinderProps) {
       scene.current.height = picture.height;
       scene.current.getContext('2d')!.drawImage(picture, 0, 0);
     }
+    event.target.value = '';
   }
 
   return (

@@ -57,25 +57,28 @@ export function measureTexture(frame: Frame): Texture {
       const rise = bytes[at + pixelStep]! - bytes[at + rowStep]!;
       cos[cell]! += 2 * fall * rise;
       sin[cell]! += fall * fall - rise * rise;
-      const right = bytes[at + farRight]!;
-      const below = bytes[at + farDown]!;
-      across[cell]! += (right - here) ** 2;
-      down[cell]! += (below - here) ** 2;
-      rising[cell]! += (right - below) ** 2;
-      falling[cell]! += (bytes[at + farDown + farRight]! - here) ** 2;
+      const right = bytes[at + farRight]! - here;
+      const below = bytes[at + farDown]! - here;
+      const corner = bytes[at + farDown + farRight]! - here;
+      across[cell]! += right * right;
+      down[cell]! += below * below;
+      rising[cell]! += (right - below) * (right - below);
+      falling[cell]! += corner * corner;
     }
   }
 
   const changes = [across, down, rising, falling].map(each =>
     smooth(each, columns),
   );
+  const leastChange = changes.reduce((least, each) =>
+    least.map((value, cell) => Math.min(value, each[cell]!)),
+  );
   return {
     columns,
     rows,
     stripeCos: smooth(cos, columns),
     stripeSin: smooth(sin, columns),
-    checkering: changes.reduce((least, each) =>
-      least.map((value, cell) => Math.min(value, each[cell]!)),
-    ),
+    // Squared, so that a code stands out from the small print around it.
+    checkering: leastChange.map(value => value ** 2),
   };
 }

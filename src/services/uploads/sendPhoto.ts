@@ -6,7 +6,6 @@ import type { PhotoFiles } from '../device';
 import type { Api } from '../http/api';
 import { ApiError, isUnreachable } from '../http/ApiError';
 import { orderPhotos, uploadPhoto } from '../photos';
-import { getVehicle } from '../vehicles';
 
 const FIRST_RETRY_MS = 1000;
 
@@ -52,33 +51,23 @@ async function upload(
   });
 }
 
-/** The server adds a photo at the end, so one that was overtaken is moved back. */
-async function uploadBefore(
-  sender: Sender,
-  photo: VehicleUpload,
-  before: string,
-) {
-  const { api } = sender;
-  const known = await withRetries(() => getVehicle(api, photo.vehicleId));
-  const vehicle = await withRetries(() => upload(sender, photo));
-  const paths = vehicle.photoPaths;
-  // None is new if an earlier try arrived and only its answer was lost.
-  const path = paths.filter(each => !known.photoPaths.includes(each)).pop();
-  if (!path || !paths.includes(before)) {
-    return { vehicle, path };
-  }
-  const order = moveItem(paths, paths.indexOf(path), paths.indexOf(before));
-  return {
-    vehicle: await withRetries(() => orderPhotos(api, vehicle.id, order)),
-    path,
-  };
-}
-
 /** Resolves to the vehicle with the photo in its place, and the photo's path. */
 export async function sendPhoto(sender: Sender, photo: VehicleUpload) {
-  if (photo.before) {
-    return uploadBefore(sender, photo, photo.before);
+  const { addedPath: path, ...vehicle } = await withRetries(() =>
+    upload(sender, photo),
+  );
+
+  // The server keeps photos in the order they arrive, which a failure upsets.
+  const paths = vehicle.photoPaths;
+  const next = paths
+    .filter(other => other !== path)
+    .findIndex(other => other === photo.before);
+  const from = paths.indexOf(path);
+  const to = next < 0 ? paths.length - 1 : next;
+  if (from < 0 || from === to) {
+    return { vehicle, path };
   }
-  const vehicle = await withRetries(() => upload(sender, photo));
-  return { vehicle, path: vehicle.photoPaths.at(-1) };
+  const reorder = () =>
+    orderPhotos(sender.api, vehicle.id, moveItem(paths, from, to));
+  return { vehicle: await withRetries(reorder), path };
 }
