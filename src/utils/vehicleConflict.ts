@@ -9,7 +9,7 @@ import {
   type ChangeKey,
 } from '@lotlight/domain/vehicleDifference';
 import type { FieldPath } from 'react-hook-form';
-import { editText, fieldLabels, saleText } from '../constants/text/vehicleForm';
+import { fieldLabels, saleText } from '../constants/text/vehicleForm';
 import { statusLabels } from '../constants/text/vehicles';
 import { ApiError } from '../services/http/ApiError';
 import { choose } from '../stores/dialog';

@@ -8,7 +8,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, space } from '../../constants/theme';
+import { colors, radii, sizes, space } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePermission } from '../../hooks/usePermission';
 import { useListedVehicle, useVehicle } from '../../hooks/useVehicles';
@@ -65,10 +65,12 @@ export function VehicleDetail({ vehicleId, inPane }: VehicleDetailProps) {
         onScroll={handleScroll}
         contentContainerStyle={(inPane || !canEdit) && { paddingBottom }}
       >
-        <PhotoPager
-          paths={vehicle?.photoPaths ?? cover}
-          title={vehicleTitle(summary)}
-        />
+        <View style={inPane && styles.framed}>
+          <PhotoPager
+            paths={vehicle?.photoPaths ?? cover}
+            title={vehicleTitle(summary)}
+          />
+        </View>
         <View style={styles.sections}>
           <VehicleSections summary={summary} />
         </View>
@@ -95,6 +97,12 @@ export function VehicleDetail({ vehicleId, inPane }: VehicleDetailProps) {
 }
 
 const styles = StyleSheet.create({
+  framed: {
+    marginHorizontal: space.gutter,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+  },
   waitingPhoto: { marginBottom: space.section },
   sections: {
     gap: space.section,
@@ -111,7 +119,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     pointerEvents: 'none',
   },
-  barActions: { position: 'absolute', top: space.row, right: space.gutter },
+  barActions: {
+    position: 'absolute',
+    top: space.row,
+    right: space.gutter + space.row,
+  },
   footer: {
     paddingTop: space.md,
     paddingHorizontal: space.gutter,

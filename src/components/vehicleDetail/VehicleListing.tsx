@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { fieldLabels } from '../../constants/text/vehicleForm';
 import { vehicleText } from '../../constants/text/vehicles';
 import { space } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
+import type { DealershipFormat } from '../../utils/dealershipFormat';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
@@ -12,10 +14,11 @@ import { FactGrid, type Fact } from './FactGrid';
 
 const FIRST_FEATURES = 16;
 
-const specFacts = (car: Vehicle): Fact[] => [
+const specFacts = (car: Vehicle, format: DealershipFormat): Fact[] => [
   ...SPEC_KEYS.map(key => ({ label: fieldLabels[key], value: car.specs[key] })),
   { label: fieldLabels.exteriorColor, value: car.exteriorColor, kind: 'color' },
   { label: fieldLabels.interiorColor, value: car.interiorColor, kind: 'color' },
+  { label: fieldLabels.inStockOn, value: format.date(car.inStockOn) },
   { label: fieldLabels.vin, value: car.vin, kind: 'code' },
   { label: fieldLabels.chassisNumber, value: car.chassisNumber, kind: 'code' },
 ];
@@ -23,15 +26,11 @@ const specFacts = (car: Vehicle): Fact[] => [
 export function VehicleListing({ vehicle }: { vehicle: Vehicle }) {
   const { features, description } = vehicle;
   const [shown, setShown] = useState(FIRST_FEATURES);
-  const facts = specFacts(vehicle);
+  const format = useFormat();
   return (
     <>
       <Section title={fieldLabels.specs}>
-        {facts.some(fact => fact.value) ? (
-          <FactGrid facts={facts} />
-        ) : (
-          <AppText color="textHint">{vehicleText.noSpecs}</AppText>
-        )}
+        <FactGrid facts={specFacts(vehicle, format)} />
       </Section>
       <Section title={fieldLabels.features}>
         {features.length > 0 ? (

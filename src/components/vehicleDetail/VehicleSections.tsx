@@ -1,4 +1,5 @@
 import type { VehicleSummary } from '@lotlight/domain/vehicle';
+import { useState } from 'react';
 import { commonText } from '../../constants/text/common';
 import { fieldLabels } from '../../constants/text/vehicleForm';
 import { vehicleText } from '../../constants/text/vehicles';
@@ -24,6 +25,13 @@ export function VehicleSections({ summary }: { summary: VehicleSummary }) {
   const { distance } = useFormat();
   const days = useDaysOnLot(summary);
   const removed = Boolean(vehicle?.removedAt);
+  // A car without photos needs them first. Decided once, so that nothing jumps.
+  const [photosFirst] = useState(summary.coverPath === null);
+  const photos = vehicle && !removed && permissions.managePhotos && (
+    <Section title={vehicleText.photos}>
+      <VehiclePhotoEditor vehicleId={vehicle.id} paths={vehicle.photoPaths} />
+    </Section>
+  );
   return (
     <>
       <VehicleHeading vehicle={summary} removed={removed} />
@@ -45,16 +53,10 @@ export function VehicleSections({ summary }: { summary: VehicleSummary }) {
       {permissions.workLeads && (
         <VehicleLeadLinks vehicleId={summary.id} removed={removed} />
       )}
+      {photosFirst && photos}
       {vehicle && <VehicleListing vehicle={vehicle} />}
       {!vehicle && !error && <VehicleSkeleton />}
-      {vehicle && !removed && permissions.managePhotos && (
-        <Section title={vehicleText.photos}>
-          <VehiclePhotoEditor
-            vehicleId={vehicle.id}
-            paths={vehicle.photoPaths}
-          />
-        </Section>
-      )}
+      {!photosFirst && photos}
       {!vehicle && error ? (
         <Notice
           tone="amber"

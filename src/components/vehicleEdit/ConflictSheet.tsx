@@ -1,4 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editText } from '../../constants/text/vehicleForm';
@@ -50,6 +51,7 @@ function Choices({ disputes, onSettle }: ChoicesProps) {
           <AppText variant="kicker">{dispute.label}</AppText>
           {SIDES.map(side => {
             const chosen = kept[dispute.label] === side;
+            const Mark = chosen ? CircleCheck : Circle;
             return (
               <Touchable
                 key={side}
@@ -66,7 +68,10 @@ function Choices({ disputes, onSettle }: ChoicesProps) {
                     {dispute[side] || editText.blank}
                   </AppText>
                 </View>
-                {chosen && <Check size={sizes.icon} color={colors.accent} />}
+                <Mark
+                  size={sizes.icon}
+                  color={chosen ? colors.accent : colors.textHint}
+                />
               </Touchable>
             );
           })}

@@ -1,4 +1,5 @@
 import type { Vehicle } from '@lotlight/domain/vehicle';
+import { summaryOf } from '@lotlight/domain/vehicleList';
 import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Cog from 'lucide-react-native/icons/cog';
@@ -17,6 +18,7 @@ import { IdentityFields } from '../vehicleForm/IdentityFields';
 import { SaveButton } from '../vehicleForm/SaveButton';
 import { SpecFields } from '../vehicleForm/SpecFields';
 import { VinField } from '../vehicleForm/VinField';
+import { VehicleRow } from '../vehicles/VehicleRow';
 import { ConflictSheet } from './ConflictSheet';
 import { FoldedSection } from './FoldedSection';
 import { FormExit } from './FormExit';
@@ -54,6 +56,7 @@ export function VehicleEditor({ vehicle }: { vehicle: Vehicle }) {
   return (
     <FormProvider {...editor.form}>
       <FormLayout actions={actions}>
+        <VehicleRow compact vehicle={summaryOf(vehicle)} />
         <StatusFields />
         <DetailFields isNew={false} />
         <DescriptionField />

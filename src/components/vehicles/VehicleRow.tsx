@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   words: {
     flex: 1,
     justifyContent: 'space-between',
+    gap: space.xs,
     paddingHorizontal: space.md,
     paddingVertical: space.row,
   },
@@ -112,5 +113,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
+    rowGap: space.xs,
   },
 });

@@ -80,7 +80,6 @@ export const vehicleText = {
   photos: 'Photos',
   leads: 'Leads for this vehicle',
   addLead: 'Add lead',
-  noSpecs: 'No specifications yet.',
   noFeatures: 'No features listed.',
   allFeatures: (count: number) => `Show all ${count} features`,
   noDescription: 'No description yet.',
