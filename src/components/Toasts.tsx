@@ -6,6 +6,7 @@ import Toast, {
 } from 'react-native-toast-message';
 import { colors, radii, shadows, sizes } from '../constants/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useOnline } from '../hooks/useOnline';
 import { Notice, type NoticeProps } from './Notice';
 
 const config: ToastConfig = {
@@ -16,7 +17,14 @@ const config: ToastConfig = {
 /** Shows what `toast` is given, below the header so that Back stays in reach. */
 export function Toasts() {
   const { top } = useSafeAreaInsets();
-  return <Toast type="notice" config={config} topOffset={top + sizes.header} />;
+  const banner = useOnline() ? 0 : sizes.banner;
+  return (
+    <Toast
+      type="notice"
+      config={config}
+      topOffset={top + banner + sizes.header}
+    />
+  );
 }
 
 function FloatingNotice({ tone, message, action }: NoticeProps) {

@@ -1,5 +1,7 @@
 import type { Session } from '@lotlight/domain/account';
+import { useDevice } from '../services/device';
 import type { Api } from '../services/http/api';
+import { forgetVerifier } from '../services/session/googleSignIn';
 import { useApi } from './useApi';
 import { useSessionKeeper } from './useSessionKeeper';
 
@@ -9,5 +11,10 @@ export function useSignIn<Proof>(
 ) {
   const api = useApi();
   const keeper = useSessionKeeper();
-  return async (proof: Proof) => keeper.begin(await earnSession(api, proof));
+  const device = useDevice();
+  return async (proof: Proof) => {
+    await keeper.begin(await earnSession(api, proof));
+    // A Google page left open must not sign this user back in later.
+    await forgetVerifier(device);
+  };
 }

@@ -26,7 +26,7 @@ export interface WriteOptions<Result, Input, Context> extends Omit<
 const BLOCKED = new ApiError('unreachable', commonText.notSavedOffline);
 
 /** Says why a write failed. One that got no answer may have arrived all the same. */
-export const describeWriteError = (error: unknown) =>
+const describeWriteError = (error: unknown) =>
   isUnreachable(error) && error !== BLOCKED
     ? commonText.notConfirmed
     : describeError(error);

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Touchable } from '../components/Touchable';
 import { dockText } from '../constants/text/dock';
 import { colors, radii, shadows, sizes, space } from '../constants/theme';
@@ -21,12 +21,16 @@ export function Dock({
 }: BottomTabBarProps) {
   const { Gradient } = useDevice();
   const mayAdd = usePermission('editVehicles');
+  const isNarrow = useWindowDimensions().width < sizes.narrowPhone;
   if (useKeyboardVisible()) {
     return null;
   }
 
   const renderTabs = (routes: typeof state.routes) => (
-    <View role="tablist" style={[styles.tabs, { flex: routes.length }]}>
+    <View
+      role="tablist"
+      style={[styles.tabs, isNarrow ? styles.byLabel : { flex: routes.length }]}
+    >
       {routes.map(({ key, name, params }) => (
         <DockTab
           key={key}
@@ -100,6 +104,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   tabs: { flexDirection: 'row' },
+  byLabel: { flexGrow: 1 },
   action: {
     alignSelf: 'flex-start',
     marginTop: -space.row,

@@ -2,7 +2,6 @@ import { changePasswordSchema } from '@lotlight/domain/account';
 import { PasswordField } from '../components/account/PasswordField';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { FormField } from '../components/FormField';
 import { FormLayout } from '../components/FormLayout';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';

@@ -5,6 +5,7 @@ import { radii, sizes } from '../../constants/theme';
 import { useOnline } from '../../hooks/useOnline';
 import type { DashboardFigures } from '../../services/dashboard';
 import { Card } from '../Card';
+import { ActivityRow } from '../leads/ActivityRow';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
@@ -37,10 +38,10 @@ export function RecentActivity({ activities, onOpen }: RecentActivityProps) {
             />
           )}
           {activities?.map(activity => (
-            <ListRow
+            <ActivityRow
               key={activity.id}
-              detail={activity.text}
-              title={activity.buyerName}
+              activity={activity}
+              buyerName={activity.buyerName}
               onPress={() => onOpen(activity.leadId)}
             />
           ))}

@@ -1,9 +1,11 @@
-import type { Dashboard } from '@lotlight/domain/dashboard';
+import { PERIOD_DAYS, type Dashboard } from '@lotlight/domain/dashboard';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { dashboardText } from '../../constants/text/dashboard';
 import { colors, fonts, sizes, space, typography } from '../../constants/theme';
-import { useFormat } from '../../hooks/useFormat';
 
+const GRID_LINES = 3;
 const THEME = {
   background: colors.clear,
   plotBackground: colors.clear,
@@ -30,20 +32,22 @@ export interface SalesBarsProps {
 }
 
 export function SalesBars({ days, width }: SalesBarsProps) {
-  const { date } = useFormat();
-  // An even top keeps the middle grid line on a whole number of cars.
-  const top = 2 * Math.ceil(Math.max(1, ...days.map(day => day.count)) / 2);
+  const dayPattern = days.length > PERIOD_DAYS['7d'] ? 'MMM d' : 'EEE';
+  // Any lower, and the grid would be drawn in halves of a car.
+  const top = Math.max(GRID_LINES, ...days.map(day => day.count));
   return (
     <BarChart
-      data={days.map(day => ({ day: date(day.date), sold: day.count }))}
+      data={days.map(day => ({
+        day: format(parseISO(day.date), dayPattern),
+        sold: day.count,
+      }))}
       xKey="day"
       series={[{ yKey: 'sold', label: dashboardText.sold }]}
       width={width}
       height={sizes.chart}
       theme={THEME}
       yDomain={[0, top]}
-      yTickCount={3}
-      formatYLabel={value => (Number.isInteger(value) ? String(value) : '')}
+      yTickCount={GRID_LINES}
       barRadius={space.xs}
       legend={false}
       interaction="tap"

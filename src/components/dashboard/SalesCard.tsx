@@ -25,22 +25,20 @@ export function SalesCard({
   const { width, onLayout } = useWidth();
   const withSales = days?.filter(day => day.count > 0) ?? [];
   const sold = withSales.reduce((sum, day) => sum + day.count, 0);
-  const total = days && dashboardText.salesTotal(sold, days.length);
+  const total = days
+    ? dashboardText.salesTotal(sold, days.length)
+    : commonText.loading;
   const inWords = [
-    total ?? commonText.loading,
+    total,
     ...withSales.map(day => dashboardText.salesOn(date(day.date), day.count)),
   ].join(', ');
   const waiting = <Skeleton height={sizes.chart} />;
   return (
-    <Section
-      title={dashboardText.salesPerDay}
-      action={
-        <AppText variant="monoSmall" color="textSecondary">
+    <Section title={dashboardText.salesPerDay}>
+      <Card accessible role="img" aria-label={inWords} style={styles.card}>
+        <AppText variant="mono" color="textSecondary" style={styles.total}>
           {total}
         </AppText>
-      }
-    >
-      <Card accessible role="img" aria-label={inWords} style={styles.card}>
         <View aria-hidden onLayout={onLayout}>
           <Suspense fallback={waiting}>
             {days && width > 0 ? (
@@ -57,4 +55,5 @@ export function SalesCard({
 
 const styles = StyleSheet.create({
   card: { padding: space.sm },
+  total: { margin: space.sm, marginBottom: 0 },
 });

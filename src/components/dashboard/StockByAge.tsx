@@ -26,15 +26,11 @@ export function StockByAge({ bands, onOpen }: StockByAgeProps) {
   const { money } = useFormat();
   const totalCents = bands.reduce((sum, band) => sum + band.valueCents, 0);
   return (
-    <Section
-      title={dashboardText.stockByAge}
-      action={
-        <AppText variant="monoSmall" color="textSecondary">
+    <Section title={dashboardText.stockByAge}>
+      <Card flush>
+        <AppText variant="mono" color="textSecondary" style={styles.total}>
           {dashboardText.stockValue(money(totalCents))}
         </AppText>
-      }
-    >
-      <Card flush>
         <View style={styles.shares}>
           {bands.map(
             ({ band, count }) =>
@@ -71,11 +67,12 @@ export function StockByAge({ bands, onOpen }: StockByAgeProps) {
 }
 
 const styles = StyleSheet.create({
+  total: { marginHorizontal: space.lg, marginVertical: space.md },
   shares: {
     height: space.row,
     flexDirection: 'row',
     gap: space.xxs,
-    margin: space.lg,
+    marginHorizontal: space.lg,
     marginBottom: space.sm,
     overflow: 'hidden',
     borderRadius: radii.pill,

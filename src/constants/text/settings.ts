@@ -3,7 +3,7 @@ export const settingsText = {
   dealership: 'Dealership',
   account: 'Account',
   leadAlerts: 'Lead alerts',
-  leadAlertsDetail: 'Email me when a buyer gets in touch',
+  leadAlertsDetail: 'Email me about new leads',
   ai: 'AI descriptions',
   aiAllowed: (date: string) => `Allowed at this dealership since ${date}`,
   aiNotAllowed: 'Off. You’ll be asked before any details are sent.',

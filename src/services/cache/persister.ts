@@ -4,6 +4,7 @@ import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
+import { shallow } from 'zustand/shallow';
 
 const KEY = 'queries';
 /** Raise it when a saved answer changes shape. */
@@ -63,8 +64,25 @@ export function createPersistOptions(
     setItem: (key: string, value: string) =>
       isCurrent() && AsyncStorage.setItem(key, value),
   };
+  const persister = createAsyncStoragePersister({
+    key: KEY,
+    storage,
+    serialize,
+  });
+  let lastSaved: unknown[] = [];
+  // Called for every event of every query, and most change nothing that is saved.
+  const persistClient = (client: PersistedClient) => {
+    const answers = client.clientState.queries.flatMap(({ state }) => [
+      state.data,
+      state.dataUpdatedAt,
+    ]);
+    if (!shallow(answers, lastSaved)) {
+      lastSaved = answers;
+      return persister.persistClient(client);
+    }
+  };
   return {
-    persister: createAsyncStoragePersister({ key: KEY, storage, serialize }),
+    persister: { ...persister, persistClient },
     buster: `${VERSION}:${owner}`,
     maxAge: MAX_AGE_MS,
     dehydrateOptions: {

@@ -87,3 +87,13 @@ test('the newest answers that fit are kept, counted in bytes', async () => {
   );
   expect(Object.keys(await restoredFor('robin'))).toEqual(['newest', 'newer']);
 });
+
+test('a change to a query that is not saved writes nothing', async () => {
+  const options = { queryClient, ...createPersistOptions('robin', () => true) };
+  await load('vehicles', ['CR-V']);
+  await persistQueryClientSave(options);
+  await AsyncStorage.clear();
+  await load('leads', ['Dana'], {});
+  await persistQueryClientSave(options);
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
