@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 import { loadEpaCommand } from '../catalog/commands';
 import { addDealershipCommand } from '../dealerships/commands';
+import { exportCommand } from '../export/commands';
+import { importCommand } from '../import/commands';
 import { intakeKeyCommand } from '../intake/commands';
 import { addUserCommand, grantCommand, revokeCommand } from '../staff/commands';
 
@@ -16,7 +18,7 @@ const GROUPS: [name: string, description: string, commands: Command[]][] = [
     'Grant and revoke access to a dealership',
     [grantCommand, revokeCommand],
   ],
-  ['vehicles', 'Import and export a lot', []],
+  ['vehicles', 'Import and export a lot', [importCommand, exportCommand]],
   ['catalog', 'Extend the VIN tables', [loadEpaCommand]],
 ];
 

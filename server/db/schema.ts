@@ -2,6 +2,7 @@ import type { AuthTables } from '../auth/tables';
 import type { CatalogTables } from '../catalog/tables';
 import type { DealershipTables } from '../dealerships/tables';
 import type { HttpTables } from '../http/tables';
+import type { ImportTables } from '../import/tables';
 import type { LeadTables } from '../leads/tables';
 import type { VehicleTables } from '../vehicles/tables';
 
@@ -9,5 +10,6 @@ export type Tables = AuthTables &
   CatalogTables &
   DealershipTables &
   HttpTables &
+  ImportTables &
   LeadTables &
   VehicleTables;

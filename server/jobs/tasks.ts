@@ -5,6 +5,8 @@ import { pruneRetryKeys } from '../http/idempotency';
 import { pruneRateWindows } from '../http/rateLimit';
 import { pruneIntakeReceipts } from '../intake/receive';
 import { pruneVehicleMoves } from '../vehicles/list';
+import { importJob } from '../import/job';
+import { pruneUploads } from '../import/uploads';
 import { sweepPhotosJob } from '../photos/sweep';
 import type { Job } from './queue';
 
@@ -14,6 +16,7 @@ export const pruneJob: Job = {
   async run({ db }) {
     await pruneRetryKeys(db);
     await pruneRateWindows(db);
+    await pruneUploads(db);
     await pruneVehicleMoves(db);
     await pruneIntakeReceipts(db);
     await pruneSessionsAndCodes(db);
@@ -21,6 +24,7 @@ export const pruneJob: Job = {
 };
 
 export const JOBS: Job[] = [
+  importJob,
   alertJob,
   reminderJob,
   sweepPhotosJob,

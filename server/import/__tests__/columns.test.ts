@@ -1,0 +1,133 @@
+import { meaningOf } from '../columns/heading';
+import { COLUMN_NAMES } from '../columns/names';
+import { csv, open, readRow, vinNumbered } from './files';
+
+test.each([
+  ['Stock #', 'stockNumber'],
+  ['STK NO.', 'stockNumber'],
+  ['Vehicle Vin', 'vin'],
+  ['Vehicle Trim Level', 'trim'],
+  ['Series', 'trim'],
+  ['Colour', 'exteriorColor'],
+  ['Int_Color_Generic', 'interiorColor'],
+  ['SpecialPrice', 'price'],
+  ['Asking Price ($)', 'price'],
+  ['price_usd', 'price'],
+  ['Mileage in km', 'mileage'],
+  ['Année', 'year'],
+  ['WebAdDescription', 'description'],
+  ['Date In Stock (mm/dd/yyyy)', 'inStockOn'],
+  ['days_on_lot', 'age'],
+])('%s holds the %s', (heading, field) => {
+  expect(meaningOf(heading).field).toBe(field);
+});
+
+test('no name is claimed by two fields', () => {
+  for (const [field, names] of Object.entries(COLUMN_NAMES)) {
+    for (const name of names.split(',')) {
+      expect([name, meaningOf(name).field]).toEqual([name, field]);
+    }
+  }
+});
+
+test.each([
+  'Cost',
+  'Unit Cost',
+  'Cost Price',
+  'Invoice Price',
+  'Wholesale Price',
+  'Price (wholesale)',
+  'Price (MSRP)',
+  'MSRP',
+  'Sticker Price',
+  'Suggested Retail Price',
+  'Purchase Price',
+  'Book Retail',
+  'Other Price/Cost',
+  'Down Payment',
+  'Price per month',
+  'Price ($/mo)',
+  'Price %',
+])('%s is never the price', async heading => {
+  const file = await open(
+    csv([{ Stock: 'A1', Model: 'Civic', [heading]: 9000 }]),
+  );
+  expect(file.rows[0].values.priceCents).toBeUndefined();
+  expect(file.warnings[0]).toContain('No column is read as the price');
+});
+
+test.each([
+  [['300', '200', '100'], 100],
+  [['300', '200', '0.00'], 200],
+  [['300', 'NULL', ''], 300],
+])(
+  'of retail, selling and internet prices %j, %d wins',
+  async ([Retail, SellingPrice, Internet_Price], price) => {
+    const { values } = await readRow({
+      MSRP: 900,
+      Retail,
+      SellingPrice,
+      Internet_Price,
+    });
+    expect(values.priceCents).toBe(price * 100);
+  },
+);
+
+describe('a file without a header', () => {
+  const content = csv(
+    [1, 2].map(n => [
+      'U',
+      vinNumbered(n),
+      'DODGE',
+      'DURANGO',
+      2019,
+      48_000 + n,
+      9000,
+      19_500,
+    ]),
+  );
+
+  test('waits for the owner, offering only the columns that are unmistakable', async () => {
+    const { obstacle, columns, rows } = await open(content);
+    expect(obstacle).toContain('no header');
+    expect(columns.map(column => column.field)).toEqual([
+      null,
+      'vin',
+      'make',
+      null,
+      'year',
+      null,
+      null,
+      null,
+    ]);
+    expect(rows).toEqual([]);
+  });
+
+  test("is read from its first row with the owner's columns", async () => {
+    const columns = [
+      null,
+      'vin',
+      'make',
+      'model',
+      'year',
+      'mileage',
+      null,
+      'price',
+    ];
+    const { rows } = await open(content, { choices: { columns } });
+    expect(rows).toMatchObject([
+      { row: 1, values: { mileage: 48_001, priceCents: 1_950_000 } },
+      { row: 2, values: { mileage: 48_002 } },
+    ]);
+  });
+});
+
+test('a header of unknown names is still a header', async () => {
+  const { obstacle, columns } = await open('Nummer;Typ;Betrag\n17;Golf;9500');
+  expect(obstacle).toContain('No column is known');
+  expect(columns[1]).toEqual({
+    heading: 'Typ',
+    field: null,
+    examples: ['Golf'],
+  });
+});

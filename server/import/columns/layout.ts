@@ -1,0 +1,77 @@
+import { createHash } from 'node:crypto';
+import { isValidVin, normalizeVin } from '@lotlight/domain/vin';
+import { isKnownMake } from '../cells/names';
+import { cleanCell } from '../cells/text';
+import type { Field } from '../fields';
+import type { Row } from '../file/table';
+import { findHeader } from './header';
+import { meaningOf, nameKey } from './heading';
+
+export interface Column {
+  heading: string;
+  field: Field | null;
+  examples: string[];
+}
+
+export interface Layout {
+  header: Row | undefined;
+  columns: Column[];
+  /** The rows below the header. */
+  rows: Row[];
+  /** The same for every export of one report, so choices can be remembered. */
+  signature: string;
+}
+
+const SAMPLED_ROWS = 50;
+const EXAMPLES = 3;
+const SHOWN_LENGTH = 80;
+
+/** Only what cannot be mistaken: a bare amount may be a price, cost or mileage. */
+const TELLING_CONTENT: [Field, (cell: string) => boolean][] = [
+  ['vin', cell => isValidVin(normalizeVin(cell))],
+  ['make', isKnownMake],
+  ['year', cell => /^(19[5-9]|20[0-4])\d$/.test(cell)],
+];
+
+function fieldsByContent(samples: string[][]): (Field | null)[] {
+  const fields: (Field | null)[] = samples.map(() => null);
+  for (const [field, fits] of TELLING_CONTENT) {
+    const [only, another] = samples.filter(
+      cells => cells.filter(fits).length > cells.length * 0.7,
+    );
+    if (only && !another) {
+      fields[samples.indexOf(only)] = field;
+    }
+  }
+  return fields;
+}
+
+const shown = (text: string) => text.slice(0, SHOWN_LENGTH).toWellFormed();
+
+export function layoutOf(allRows: Row[]): Layout {
+  const header = findHeader(allRows);
+  const rows = header ? allRows.slice(allRows.indexOf(header) + 1) : allRows;
+  const sampled = rows.slice(0, SAMPLED_ROWS).map(row => row.cells);
+  const width =
+    header?.cells.length ?? Math.max(0, ...sampled.map(cells => cells.length));
+  const samples = Array.from({ length: width }, (_, index) =>
+    sampled.map(cells => cleanCell(cells[index] ?? '')).filter(Boolean),
+  );
+  const fields = header
+    ? header.cells.map(heading => meaningOf(heading)?.field ?? null)
+    : fieldsByContent(samples);
+
+  return {
+    header,
+    rows,
+    columns: samples.map((cells, index) => ({
+      heading:
+        shown(cleanCell(header?.cells[index] ?? '')) || `Column ${index + 1}`,
+      field: fields[index] ?? null,
+      examples: [...new Set(cells)].slice(0, EXAMPLES).map(shown),
+    })),
+    signature: createHash('sha256')
+      .update(JSON.stringify(header ? header.cells.map(nameKey) : [fields]))
+      .digest('base64url'),
+  };
+}

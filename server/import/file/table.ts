@@ -1,0 +1,47 @@
+import { Refusal } from '@lotlight/domain/errors';
+import { LIMITS } from '@lotlight/domain/limits';
+import { groupDigits } from '@lotlight/domain/numbers';
+
+export interface Row {
+  /** As a spreadsheet shows it: titles, the header and empty rows all count. */
+  number: number;
+  cells: string[];
+}
+
+/** How many filled rows may stand above the first car. */
+export const HEADER_ROWS = 30;
+
+export const tooLarge = (limit: string) =>
+  new Refusal(
+    'too_large',
+    `The file holds more than ${limit}. Split it, or leave out columns that aren't needed.`,
+  );
+
+/** The filled rows of one sheet, refused as soon as they pass a limit. */
+export class Table {
+  readonly rows: Row[] = [];
+  readonly name: string;
+  rowsSeen = 0;
+  #cellCount = 0;
+
+  constructor(name = '') {
+    this.name = name;
+  }
+
+  add(cells: string[]) {
+    this.rowsSeen += 1;
+    this.#cellCount += cells.length;
+    if (cells.length > LIMITS.importColumns) {
+      throw tooLarge(`${LIMITS.importColumns} columns`);
+    }
+    if (this.#cellCount > LIMITS.importCells) {
+      throw tooLarge(`${groupDigits(LIMITS.importCells)} cells`);
+    }
+    if (cells.some(cell => /\S/.test(cell))) {
+      this.rows.push({ number: this.rowsSeen, cells });
+    }
+    if (this.rows.length > LIMITS.importRows + HEADER_ROWS) {
+      throw tooLarge(`${groupDigits(LIMITS.importRows)} rows`);
+    }
+  }
+}

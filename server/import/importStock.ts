@@ -1,0 +1,111 @@
+import type { Dealership } from '@lotlight/domain/account';
+import { clockIn, todayIn } from '@lotlight/domain/calendar';
+import { sql } from 'kysely';
+import { decodeVins } from '../catalog/decodeVins';
+import type { Db } from '../db/connect';
+import { logAccess } from '../dealerships/accessLog';
+import { announce } from '../live/announce';
+import type { Choices } from './fields';
+import { mapInTurns } from './pace';
+import { createDater } from './plan/addition';
+import { addBatch, updateBatch, type Pass } from './plan/batches';
+import { matchRows } from './plan/matcher';
+import { recallChoices, rememberChoices } from './remembered';
+import { emptyReport, type Report } from './report';
+import type { CarRow } from './rows/readCar';
+import { openStockFile, type StockFile } from './stockFile';
+
+export interface Importer {
+  dealership: Dealership;
+  /** Null for an operator's command. */
+  userId: string | null;
+  onProgress?(fraction: number): void;
+}
+
+const BATCH = 100;
+
+/** Opens a file, by default with what the dealership chose for its layout before. */
+export const openFor = (
+  db: Db,
+  dealership: Dealership,
+  bytes: Buffer,
+  { choices, recalls = true }: { choices?: Choices; recalls?: boolean } = {},
+) =>
+  openStockFile(bytes, {
+    lot: dealership,
+    today: todayIn(dealership.timeZone),
+    choices,
+    recall: recalls
+      ? signature => recallChoices(db, dealership.id, signature)
+      : undefined,
+  });
+
+async function runPass(
+  db: Db,
+  file: StockFile,
+  importer: Importer,
+  writes: boolean,
+) {
+  const { id: dealershipId, timeZone } = importer.dealership;
+  const verdicts = await matchRows(db, dealershipId, file.rows);
+  const report: Report = {
+    ...emptyReport(),
+    skipped: verdicts.filter(row => 'reason' in row),
+    warnings: file.warnings,
+  };
+  const pass: Pass = {
+    db,
+    author: { dealershipId, timeZone, userId: importer.userId, imported: true },
+    dater: createDater(clockIn(timeZone)),
+    report,
+    writes,
+  };
+  const rows = verdicts.filter(row => 'values' in row);
+  const known = rows.filter(row => row.vehicleId);
+  // Numbers are assigned last, so that none is one that a later row brings.
+  const lacksNumber = (row: CarRow) => Number(!row.values.stockNumber);
+  const fresh = rows
+    .filter(row => !row.vehicleId)
+    .sort((a, b) => lacksNumber(a) - lacksNumber(b));
+  // Lotlight's own export comes back as it was, gaps included.
+  const vins = file.verbatim ? [] : fresh.flatMap(row => row.values.vin ?? []);
+  const decoded = await decodeVins(db, vins);
+
+  for (let start = 0; start < known.length; start += BATCH) {
+    importer.onProgress?.(start / rows.length);
+    await updateBatch(pass, known.slice(start, start + BATCH));
+  }
+  for (let start = 0; start < fresh.length; start += BATCH) {
+    importer.onProgress?.((known.length + start) / rows.length);
+    await addBatch(pass, fresh.slice(start, start + BATCH), decoded);
+  }
+  report.skipped.sort((a, b) => a.row - b.row);
+  report.notes.sort((a, b) => a.row - b.row);
+  return report;
+}
+
+/** What importing the file would do. */
+export const previewImport = (db: Db, file: StockFile, importer: Importer) =>
+  runPass(db, file, importer, false);
+
+/** Imports the file inside `trx`. A dealership's imports take turns. */
+export async function applyImport(
+  trx: Db,
+  file: StockFile,
+  importer: Importer,
+) {
+  const dealershipId = importer.dealership.id;
+  await sql`select pg_advisory_xact_lock(hashtextextended(${`import ${dealershipId}`}, 0))`.execute(
+    trx,
+  );
+  const report = await runPass(trx, file, importer, true);
+  await rememberChoices(trx, dealershipId, file.signature, file.choices);
+  await logAccess(trx, {
+    dealershipId,
+    userId: importer.userId,
+    event: 'import',
+    detail: `Imported a stock file: ${report.added} added, ${report.updated} changed, ${report.skipped.length} skipped`,
+  });
+  await announce(trx, dealershipId, { topic: 'vehicles' });
+  return report;
+}

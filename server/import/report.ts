@@ -1,0 +1,117 @@
+import { vehicleTitle, type Vehicle } from '@lotlight/domain/vehicle';
+import type {
+  ArrivingVehicle,
+  VehicleOutcome,
+} from '@lotlight/domain/vehicleChange';
+import type { SkippedRow } from './rows/readCar';
+
+/** One car as a preview shows it. */
+export interface ShownCar {
+  row: number;
+  title: string;
+  trim: string;
+  number: string;
+  stockNumber: string;
+  priceCents: number;
+  mileage: number;
+  inStockOn: string;
+  /** For a changed car: its figures until now, and what else changes. */
+  before?: { priceCents: number; mileage: number; otherFields: string[] };
+}
+
+export interface Report {
+  added: number;
+  updated: number;
+  unchanged: number;
+  skipped: SkippedRow[];
+  /** About rows that were imported. */
+  notes: { row: number; note: string }[];
+  /** About the whole file. */
+  warnings: string[];
+  /** The first of the cars that are added, and of those that are changed. */
+  shown: { added: ShownCar[]; updated: ShownCar[] };
+}
+
+export const SHOWN_ROWS = 50;
+
+export const emptyReport = (): Report => ({
+  added: 0,
+  updated: 0,
+  unchanged: 0,
+  skipped: [],
+  notes: [],
+  warnings: [],
+  shown: { added: [], updated: [] },
+});
+
+const show = (row: number, car: ArrivingVehicle): ShownCar => ({
+  row,
+  title: vehicleTitle(car),
+  trim: car.trim ?? '',
+  number: car.vin ?? car.chassisNumber ?? '',
+  stockNumber: car.stockNumber ?? '',
+  priceCents: car.priceCents,
+  mileage: car.mileage,
+  inStockOn: car.inStockOn ?? '',
+});
+
+export function recordNotes(report: Report, row: number, notes: string[]) {
+  report.notes.push(...notes.map(note => ({ row, note })));
+}
+
+export function recordAddition(
+  report: Report,
+  row: number,
+  car: ArrivingVehicle,
+) {
+  report.added += 1;
+  if (report.added <= SHOWN_ROWS) {
+    report.shown.added.push(show(row, car));
+  }
+}
+
+export function recordUpdate(
+  report: Report,
+  row: number,
+  { priceCents, mileage }: Vehicle,
+  { vehicle, events }: VehicleOutcome,
+) {
+  report.updated += 1;
+  if (report.updated <= SHOWN_ROWS) {
+    const otherFields = events.flatMap(({ type, fields }) =>
+      type === 'status' || type === 'sale' ? type : fields,
+    );
+    report.shown.updated.push({
+      ...show(row, vehicle),
+      before: { priceCents, mileage, otherFields },
+    });
+  }
+}
+
+/** Each distinct message once, with the rows that it concerns. */
+export function byMessage(entries: Report['notes'] | Report['skipped']) {
+  const groups = new Map<string, number[]>();
+  for (const entry of entries) {
+    const message = 'note' in entry ? entry.note : entry.reason;
+    const rows = groups.get(message) ?? [];
+    rows.push(entry.row);
+    groups.set(message, rows);
+  }
+  return [...groups].map(([message, rows]) => ({
+    message,
+    rows: asRanges(rows),
+  }));
+}
+
+/** "2-5, 9" */
+function asRanges(rows: number[]) {
+  return rows
+    .map((row, index) => {
+      if (rows[index - 1] !== row - 1) {
+        return `, ${row}`;
+      }
+      return rows[index + 1] === row + 1 ? '' : `-${row}`;
+    })
+    .join('')
+    .slice(2);
+}

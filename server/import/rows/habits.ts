@@ -1,0 +1,66 @@
+import { groupsWithDots } from '../cells/amounts';
+import { provenOrder } from '../cells/dates';
+import { marksOf } from '../cells/units';
+import { meaningOf, unitsOf } from '../columns/heading';
+import type { Layout } from '../columns/layout';
+import { FIELDS, type Choices, type Field } from '../fields';
+import { mapInTurns } from '../pace';
+import type { Habits, Lot, Source } from './RowReader';
+
+/** A column that only the owner could place comes after the ones known by name. */
+function sourcesFor(field: Field, { columns }: Layout): Source[] {
+  const rank = ({ heading }: Source) => {
+    const meaning = meaningOf(heading);
+    return meaning?.field === field ? meaning.rank : Number.MAX_SAFE_INTEGER;
+  };
+  return columns
+    .flatMap(({ heading, field: held }, index) =>
+      held === field ? { index, heading, ...unitsOf(heading) } : [],
+    )
+    .sort((a, b) => rank(a) - rank(b));
+}
+
+/** One unmistakable date or number settles how the whole file writes them. */
+export async function habitsOf(
+  layout: Layout,
+  choices: Choices,
+  lot: Lot,
+  today: string,
+): Promise<Habits> {
+  const sources = new Map(
+    FIELDS.map(field => [field, sourcesFor(field, layout)]),
+  );
+
+  async function findings<T>(
+    fields: Field[],
+    examine: (text: string) => T | undefined,
+  ) {
+    const found = new Set<T | undefined>();
+    const columns = fields.flatMap(field => sources.get(field) ?? []);
+    await mapInTurns(layout.rows, ({ cells }) =>
+      columns.forEach(({ index }) =>
+        found.add(examine(cells[index]?.trim() ?? '')),
+      ),
+    );
+    return [...found].filter(finding => finding !== undefined);
+  }
+
+  const orders = await findings(['inStockOn', 'soldOn'], provenOrder);
+  const groupings = await findings(
+    ['price', 'soldPrice', 'mileage'],
+    groupsWithDots,
+  );
+  return {
+    lot,
+    sources,
+    calendar: {
+      today,
+      timeZone: lot.timeZone,
+      dateOrder: orders.length === 1 ? orders[0] : choices.dateOrder,
+    },
+    currencyMarks: marksOf(lot.currency),
+    dotsGroup: groupings.includes(true),
+    statedUnit: choices.distanceUnit,
+    verbatim: layout.columns.some(({ field }) => field === 'ownId'),
+  };
+}
