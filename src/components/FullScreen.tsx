@@ -33,7 +33,8 @@ export function FullScreen({
   return (
     <Modal
       aria-label={title}
-      animationType="fade"
+      // iOS refuses a new modal, such as a dialog, while this one is animating away.
+      animationType="none"
       transparent
       statusBarTranslucent
       navigationBarTranslucent

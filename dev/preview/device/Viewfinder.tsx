@@ -59,13 +59,15 @@ export function Viewfinder({ torch, style, onReady }: ViewfinderProps) {
   }
 
   return (
-    <View style={style}>
-      <canvas
-        ref={scene}
-        width={1200}
-        height={900}
-        style={torch ? LIT : SCENE}
-      />
+    <>
+      <View style={style}>
+        <canvas
+          ref={scene}
+          width={1200}
+          height={900}
+          style={torch ? LIT : SCENE}
+        />
+      </View>
       <label style={CHOOSER}>
         Show the camera a picture
         <input
@@ -75,7 +77,7 @@ export function Viewfinder({ torch, style, onReady }: ViewfinderProps) {
           style={COVERING_INPUT}
         />
       </label>
-    </View>
+    </>
   );
 }
 
@@ -88,7 +90,8 @@ const SCENE: CSSProperties = {
 const LIT: CSSProperties = { ...SCENE, filter: 'brightness(1.3)' };
 const CHOOSER: CSSProperties = {
   position: 'absolute',
-  top: 76,
+  zIndex: 2,
+  top: 16,
   alignSelf: 'center',
   padding: '13px 16px',
   borderRadius: 22,

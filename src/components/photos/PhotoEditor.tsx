@@ -53,7 +53,9 @@ export function PhotoEditor({
   const chosenSlot = slots[chosen];
   const failure = slots.find(({ unsent }) => unsent?.failure)?.unsent?.failure;
 
-  const canMove = ({ unsent }: PhotoSlot) => !locked && !unsent?.vehicleId;
+  // A photo on its way up has no place on the server to change yet.
+  const canMove = (slot?: PhotoSlot) =>
+    !locked && slot !== undefined && !slot.unsent?.vehicleId;
 
   const handleMove = (from: number, to: number) => {
     onOrder(moveItem(slots, from, to));
@@ -116,7 +118,7 @@ export function PhotoEditor({
           visible={menu.open}
           index={chosen}
           count={count}
-          movable={canMove(chosenSlot)}
+          canMoveTo={to => canMove(chosenSlot) && canMove(slots[to])}
           onMove={to => handleMove(chosen, to)}
           onDelete={() => handleDelete(chosenSlot)}
           onClose={() => setMenu({ ...menu, open: false })}

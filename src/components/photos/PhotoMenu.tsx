@@ -9,7 +9,7 @@ interface PhotoMenuProps {
   visible: boolean;
   index: number;
   count: number;
-  movable: boolean;
+  canMoveTo: (index: number) => boolean;
   onMove: (to: number) => void;
   onDelete: () => void;
   onClose: () => void;
@@ -20,7 +20,7 @@ export function PhotoMenu({
   visible,
   index,
   count,
-  movable,
+  canMoveTo,
   onMove,
   onDelete,
   onClose,
@@ -29,9 +29,7 @@ export function PhotoMenu({
     { value: 0, icon: Star, label: photoText.makeCover },
     { value: index - 1, icon: ArrowLeft, label: photoText.moveEarlier },
     { value: index + 1, icon: ArrowRight, label: photoText.moveLater },
-  ].filter(
-    ({ value }) => movable && value !== index && value >= 0 && value < count,
-  );
+  ].filter(({ value }) => value !== index && canMoveTo(value));
   const options: SheetOption<number | 'delete'>[] = [
     ...moves,
     { value: 'delete', icon: Trash, label: photoText.deleteOne },

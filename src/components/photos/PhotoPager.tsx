@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { photoText } from '../../constants/text/photos';
 import { colors, space } from '../../constants/theme';
 import { useDevice } from '../../services/device';
 import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
 import { PagePills } from './PagePills';
 import { PhotoViewer } from './PhotoViewer';
 import { Slides } from './Slides';
@@ -27,21 +28,23 @@ export function PhotoPager({ paths, title }: PhotoPagerProps) {
   const index = Math.min(wantedIndex, count - 1);
   const paging = { paths, index, onIndexChange: setIndex };
 
-  // No pressed look: it would flash at the start of every swipe.
   const renderSlide = (path: string, at: number) => (
-    <Pressable
-      role="button"
-      aria-label={photoText.enlarge(at, count)}
-      onPress={() => setEnlarged(true)}
-      style={styles.fill}
-    >
+    <>
       <VehiclePhoto
         path={path}
         size="full"
         priority={at === index ? 'high' : 'low'}
         style={styles.fill}
       />
-    </Pressable>
+      {/* Focus returns to the viewer's opener, and must not pull an earlier slide back. */}
+      {(at === index || !enlarged) && (
+        <Touchable
+          aria-label={photoText.enlarge(at, count)}
+          onPress={() => setEnlarged(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 
   return (

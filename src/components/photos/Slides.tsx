@@ -65,7 +65,8 @@ export function Slides({
       {...scrolling}
     >
       {paths.map((path, at) => (
-        <View key={path} style={[styles.slide, { width }]}>
+        // By place: a browser would follow a reordered photo to its new page.
+        <View key={at} style={[styles.slide, { width }]}>
           {Math.abs(at - index) <= 1 && renderSlide(path, at)}
         </View>
       ))}
