@@ -1,8 +1,8 @@
 // Jest loads CommonJS only, so these ES-module packages go through Babel too.
 const ES_MODULES = [
   '@exodus/bytes',
+  '@fastify/cookie',
   '@noble/hashes',
-  'cookie',
   'dom-serializer',
   'domelementtype',
   'domhandler',
