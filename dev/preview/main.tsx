@@ -12,7 +12,7 @@ for (const family of Object.values(fonts)) {
   void face.load();
 }
 
-// The bottom sheet's input asks for this, and react-native-web lacks it.
+// react-native-web has this only under its old name.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });

@@ -1,31 +1,25 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { FormScroll } from './FormScroll';
 
 export interface FormLayoutProps {
   children: ReactNode;
   /** Pinned under the fields, and so above the keyboard. */
   actions?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
 }
 
 /** Fields at a readable width. `AppFrame` keeps it clear of the keyboard. */
-export function FormLayout({ children, actions, scrollRef }: FormLayoutProps) {
+export function FormLayout({ children, actions }: FormLayoutProps) {
   const paddingBottom = useBottomInset();
   return (
     <>
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.column,
-          styles.fields,
-          !actions && { paddingBottom },
-        ]}
+      <FormScroll
+        style={[styles.column, styles.fields, !actions && { paddingBottom }]}
       >
         {children}
-      </ScrollView>
+      </FormScroll>
       {actions ? (
         <View style={[styles.footer, { paddingBottom }]}>
           <View style={[styles.column, styles.actions]}>{actions}</View>

@@ -56,6 +56,7 @@ export function DockTab({ name, selected, count, onPress }: DockTabProps) {
 
 const styles = StyleSheet.create({
   tab: {
+    minWidth: sizes.touch,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { AppText } from '../AppText';
+import { FormScroll } from '../FormScroll';
 import { LampLight } from './LampLight';
 import { Wordmark } from './Wordmark';
 
@@ -20,10 +21,7 @@ export function EntryLayout({ title, detail, children }: EntryLayoutProps) {
   return (
     <>
       <LampLight />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.page, { paddingTop, paddingBottom }]}
-      >
+      <FormScroll style={[styles.page, { paddingTop, paddingBottom }]}>
         <View style={styles.column}>
           <Wordmark />
           <View style={styles.heading}>
@@ -32,7 +30,7 @@ export function EntryLayout({ title, detail, children }: EntryLayoutProps) {
           </View>
           {children}
         </View>
-      </ScrollView>
+      </FormScroll>
     </>
   );
 }

@@ -13,12 +13,8 @@ export function Initials({ name, round }: { name: string; round?: boolean }) {
     .join('')
     .toUpperCase();
   return (
-    <Gradient
-      aria-hidden
-      colors={FILL}
-      style={[styles.tile, round && styles.round]}
-    >
-      <AppText variant="title" allowFontScaling={false}>
+    <Gradient colors={FILL} style={[styles.tile, round && styles.round]}>
+      <AppText aria-hidden variant="title" allowFontScaling={false}>
         {initials}
       </AppText>
     </Gradient>

@@ -51,7 +51,7 @@ export function SalesBars({ days, width }: SalesBarsProps) {
       barRadius={space.xs}
       legend={false}
       interaction="tap"
-      tooltip
+      tooltip={{ fontFamily: fonts.mono }}
     />
   );
 }
