@@ -21,14 +21,36 @@ export function createClient(baseUrl, baseHeaders = {}) {
       body: await readBody(response),
     };
   }
+  return { headers: baseHeaders, ...clientOver(send) };
+}
+
+/** The calls that tests make, over any way of sending a request. */
+export function clientOver(send) {
+  async function create(path, body) {
+    const response = await send('POST', path, body);
+    if (response.status !== 201) {
+      throw new Error(`POST ${path}: ${JSON.stringify(response.body)}`);
+    }
+    return response.body;
+  }
   return {
-    headers: baseHeaders,
     send,
     get: (path, headers?) => send('GET', path, undefined, headers),
     post: (path, body?, headers?) => send('POST', path, body, headers),
     put: (path, body, headers?) => send('PUT', path, body, headers),
     patch: (path, body, headers?) => send('PATCH', path, body, headers),
     delete: (path, headers?) => send('DELETE', path, undefined, headers),
+    addVehicle: (fields = {}) =>
+      create('/vehicles', {
+        year: 2016,
+        make: 'Honda',
+        model: 'CR-V',
+        priceCents: 2_000_000,
+        mileage: 48_208,
+        ...fields,
+      }),
+    addLead: (fields = {}) =>
+      create('/leads', { buyerName: 'Dana Whitlock', ...fields }),
   };
 }
 

@@ -55,30 +55,7 @@ export function createPeople(db, url) {
       authorization: `Bearer ${tokens.sessionToken}`,
       'x-dealership-id': dealership.id,
     });
-    const create = async (path, body) => {
-      const response = await client.post(path, body);
-      if (response.status !== 201) {
-        throw new Error(`POST ${path}: ${JSON.stringify(response.body)}`);
-      }
-      return response.body;
-    };
-    return {
-      ...client,
-      user,
-      dealership,
-      tokens,
-      addVehicle: (fields = {}) =>
-        create('/vehicles', {
-          year: 2016,
-          make: 'Honda',
-          model: 'CR-V',
-          priceCents: 2_000_000,
-          mileage: 48_208,
-          ...fields,
-        }),
-      addLead: (fields = {}) =>
-        create('/leads', { buyerName: 'Dana Whitlock', ...fields }),
-    };
+    return { ...client, user, dealership, tokens };
   }
 
   return { addDealership, addUser, addMember, anonymous: createClient(url) };
