@@ -1,5 +1,5 @@
 import { UNKNOWN_SPECS } from '../vehicle';
-import { settledSpecs } from '../vinSpecs';
+import { openChoices, settledSpecs } from '../vinSpecs';
 import { makesForVin } from '../wmi';
 
 it("lists a WMI's makes as their badges read", () => {
@@ -11,10 +11,12 @@ it("lists a WMI's makes as their badges read", () => {
 it('settles only the specs that the remaining options share', () => {
   const option = (trim, drive) => ({
     trim,
+    choices: {},
     specs: { ...UNKNOWN_SPECS, body: 'Coupe', drive },
   });
   const decoded = { options: [option('S', 'RWD'), option('4S', 'AWD')] };
   expect(settledSpecs(decoded)).toEqual({ ...UNKNOWN_SPECS, body: 'Coupe' });
   expect(settledSpecs(decoded, '4s').drive).toBe('AWD');
+  expect(openChoices(decoded)).toEqual({ drive: ['RWD', 'AWD'] });
   expect(settledSpecs({ options: [] })).toEqual(UNKNOWN_SPECS);
 });

@@ -1,6 +1,11 @@
 import { SPEC_KEYS } from '@lotlight/domain/vehicle';
 import { modelYear } from '@lotlight/domain/vin';
-import { settledSpecs, type VinOption } from '@lotlight/domain/vinSpecs';
+import {
+  openChoices,
+  settledSpecs,
+  type SpecChoices,
+  type VinOption,
+} from '@lotlight/domain/vinSpecs';
 import { makesForVin } from '@lotlight/domain/wmi';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { VehicleDraft, VinLookup } from '../types/draft';
@@ -47,6 +52,16 @@ export const settledValues = (lookup: VinLookup) => ({
   specs: specsToForm(settledSpecs(lookup)),
 });
 
+/** Suggestions only where the VIN leaves a question, so that those stand out. */
+export function specChoices(lookup: VinLookup, trim: string): SpecChoices {
+  const specs = settledSpecs(lookup, trim);
+  const settled = SPEC_KEYS.filter(key => specs[key] !== null);
+  return {
+    ...Object.fromEntries(settled.map(key => [key, []])),
+    ...openChoices(lookup, trim),
+  };
+}
+
 /** An answer without options erases nothing that was entered while offline. */
 export const answeredValues = (
   lookup: VinLookup,
@@ -60,7 +75,7 @@ export const answeredValues = (
 export function pickedValues(
   { model, trim, specs: picked }: VinOption,
   options: VinOption[],
-  current: VehicleFormValues['specs'],
+  { specs: current, trim: typedTrim }: VehicleFormValues,
 ) {
   const prefills = options.map(option => specsToForm(option.specs));
   const specs = specsToForm(picked);
@@ -72,5 +87,5 @@ export function pickedValues(
       specs[key] = current[key];
     }
   }
-  return { model, trim, specs };
+  return { model, trim: trim || typedTrim, specs };
 }

@@ -1,6 +1,6 @@
 import { doorsNamedIn, type Clues } from './clues';
 import type { Model } from './models';
-import { preferring, type Drive, type Fuel } from './vocabulary';
+import { distinct, preferring, type Drive, type Fuel } from './vocabulary';
 
 /** One engine, transmission and drive in which the EPA tested a model. */
 export interface Build {
@@ -15,6 +15,15 @@ export interface Build {
   fuel: Fuel;
   transmission: string | null;
   drives: Drive[];
+}
+
+/** The builds' values, unless one of the builds leaves it open. */
+export function across<T>(
+  builds: Build[],
+  read: (build: Build) => T | null | undefined,
+) {
+  const values = builds.map(read).filter(value => value != null);
+  return values.length === builds.length ? distinct(values) : [];
 }
 
 const wordsOf = (name: string) => name.toLowerCase().match(/[a-z]+|\d+/g) ?? [];

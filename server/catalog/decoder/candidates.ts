@@ -1,19 +1,11 @@
 import type { SpecChoices } from '@lotlight/domain/vinSpecs';
-import type { Build } from './builds';
+import { across, type Build } from './builds';
 import { doorsNamedIn, type Clues } from './clues';
+import { enginesOf } from './engines';
 import { distinct, transmissionKind, type Drive } from './vocabulary';
 
 /** Per spec, every value that the data allows. One value settles it. */
 export type Candidates = Required<SpecChoices>;
-
-/** The builds' values, unless one of the builds leaves it open. */
-function across<T>(
-  builds: Build[],
-  read: (build: Build) => T | null | undefined,
-) {
-  const values = builds.map(read).filter(value => value != null);
-  return values.length === builds.length ? distinct(values) : [];
-}
 
 function bodies({ body }: Clues, builds: Build[]): string[] {
   const classes = across(builds, build => build.body);
@@ -24,37 +16,6 @@ function bodies({ body }: Clues, builds: Build[]): string[] {
     (only === 'SUV' && (body === 'Wagon' || body === 'Hatchback')) ||
     (only && body === 'Truck');
   return body && !isVague ? [body] : classes;
-}
-
-function engineName(
-  { litres, cylinders, boost }: Pick<Build, 'litres' | 'cylinders' | 'boost'>,
-  layout = cylinders === 8 || cylinders === 10 ? 'V' : '',
-): string {
-  const block = layout ? `${layout}${cylinders}` : `${cylinders}-Cylinder`;
-  return [
-    litres && `${litres.toFixed(1)}L`,
-    layout === 'Rotary' ? layout : cylinders && block,
-    boost,
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
-const MOTOR = 'Electric Motor';
-
-function engines(clues: Clues, builds: Build[]): string[] {
-  const { litres = null, cylinders = null, layout, turbo, fuel } = clues;
-  if (builds.length > 0) {
-    return across(builds, build =>
-      build.litres ? engineName(build, layout) : MOTOR,
-    );
-  }
-  if (litres || cylinders) {
-    return [
-      engineName({ litres, cylinders, boost: turbo ? 'Turbo' : null }, layout),
-    ];
-  }
-  return fuel === 'Electric' ? [MOTOR] : [];
 }
 
 function fuels({ fuel, litres }: Clues, builds: Build[]): string[] {
@@ -126,7 +87,7 @@ export function candidatesOf(clues: Clues, builds: Build[]): Candidates {
   const settledBody = body.length === 1 ? body[0] : undefined;
   return {
     body,
-    engine: engines(clues, builds),
+    engine: enginesOf(clues, builds),
     fuel: fuels(clues, builds),
     transmission: transmissions(clues, builds),
     drive: drivetrains(clues, builds, settledBody),

@@ -14,6 +14,8 @@ import {
 
 /** What the VIN itself tells of one trim, in dealers' words. */
 export interface Clues {
+  /** Year, make and model. */
+  title: string;
   body?: string;
   doors?: number;
   litres?: number;
@@ -115,6 +117,7 @@ export function cluesOf(
     doorsNamedIn(coded) ?? numberIn(facts.doors) ?? doorsNamedIn(names);
   const drives = drivesNamedIn(names);
   return {
+    title: `${car.year} ${car.model.make} ${car.model.name}`,
     body: body === 'Sedan' && doors === 2 ? 'Coupe' : body,
     // Some makers count the tailgate; dealers do not.
     doors: doors === 5 ? 4 : doors,

@@ -3,6 +3,7 @@ import type { VinOption } from '@lotlight/domain/vinSpecs';
 import { possibleBuilds, type Build } from './builds';
 import { candidatesOf, type Candidates } from './candidates';
 import { cluesOf } from './clues';
+import { withoutBoost } from './engines';
 import type { Identity } from './identify';
 import { trimsOf } from './trims';
 import { distinct, only, transmissionKind } from './vocabulary';
@@ -38,9 +39,6 @@ const MOST_CHOICES = 6;
 /** The one value, or what several have in common: "Automatic", "2.0L I4". */
 const common = (names: string[], generalise: (name: string) => string) =>
   only(names) ?? only(distinct(names.map(generalise)));
-
-const withoutBoost = (engine: string) =>
-  engine.replace(/ (Turbo|Supercharged)$/, '');
 
 export function toOption({ model, trim, candidates }: Variant): VinOption {
   const open = SPEC_KEYS.filter(

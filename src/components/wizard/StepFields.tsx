@@ -1,6 +1,6 @@
-import { openChoices } from '@lotlight/domain/vinSpecs';
 import { useFormContext } from 'react-hook-form';
 import type { WizardState } from '../../hooks/useWizard';
+import { specChoices } from '../../utils/draft';
 import type { VehicleFormValues } from '../../utils/vehicleForm';
 import { DraftPhotoEditor } from '../photos/DraftPhotoEditor';
 import { DescriptionField } from '../vehicleForm/DescriptionField';
@@ -26,7 +26,7 @@ export function StepFields({
     case 'specs':
       return (
         <SpecFields
-          choices={lookup ? openChoices(lookup, getValues('trim')) : {}}
+          choices={lookup ? specChoices(lookup, getValues('trim')) : {}}
         />
       );
     case 'features':

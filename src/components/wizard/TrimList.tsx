@@ -19,11 +19,11 @@ export function TrimList({ options }: { options: VinOption[] }) {
     name: ['model', 'trim'],
     compute: ([model, trim]) =>
       options.findIndex(
-        option => option.model === model && option.trim === trim,
+        option => option.model === model && [trim, ''].includes(option.trim),
       ),
   });
   const handlePick = (option: VinOption) => {
-    setValues(pickedValues(option, options, getValues('specs')));
+    setValues(pickedValues(option, options, getValues()));
     clearErrors(['model', 'trim']);
   };
   return (

@@ -9,6 +9,7 @@ import { FormLayout } from '../FormLayout';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { DraftActions } from './DraftActions';
+import { ListingSummary } from './ListingSummary';
 import { StepActions } from './StepActions';
 import { StepFields } from './StepFields';
 import { StepHeading } from './StepHeading';
@@ -47,6 +48,7 @@ export function Wizard({ draft, onSaved, onClose }: WizardProps) {
             />
           )}
           <StepFields step={step} identification={identification} />
+          {index === count - 1 && <ListingSummary />}
         </FormLayout>
       </Screen>
     </FormProvider>

@@ -6,7 +6,7 @@ export const descriptionText = {
   undo: 'Undo',
   consent: (dealership: string) => ({
     title: 'Send details to an AI provider?',
-    message: `This applies to everyone at ${dealership} until it’s withdrawn in Settings. The VIN and buyers’ details are never sent, only a vehicle’s:`,
+    message: `This applies to everyone at ${dealership} until it’s withdrawn in Settings. The VIN and buyers’ details are never sent. Only these are:`,
     points: [
       'Specifications',
       'Features',

@@ -30,6 +30,9 @@ export const wizardText = {
     `Add vehicle · Step ${step} of ${count}`,
   progress: 'Progress',
   next: 'Next',
+  summary: 'Ready to list',
+  features: (count: number) =>
+    `${count || 'No'} ${count === 1 ? 'feature' : 'features'}`,
   save: 'Save vehicle',
   saved: 'Vehicle added',
   offline:
