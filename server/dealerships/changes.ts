@@ -8,6 +8,7 @@ import type { Db } from '../db/connect';
 import { announce } from '../live/announce';
 import { logAccess, type Actor } from './accessLog';
 import { newDealershipSchema } from './schemas';
+import { readTimeZone } from './timeZones';
 
 export const dealershipChangesSchema = newDealershipSchema
   .omit({ currency: true })
@@ -83,7 +84,8 @@ export const changeDealership = (
 ) =>
   db.transaction().execute(async trx => {
     const { dealershipId } = actor;
-    const { name, timeZone, distanceUnit } = changes;
+    const { name, distanceUnit } = changes;
+    const timeZone = await readTimeZone(trx, changes.timeZone);
     // This lock also waits for cars that are being added, so none escapes a conversion.
     const before = await trx
       .selectFrom('dealerships')

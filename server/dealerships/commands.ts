@@ -3,6 +3,7 @@ import { parseOrRefuse } from '@lotlight/domain/errors';
 import { adminAction } from '../admin/action';
 import { addDealership } from './queries';
 import { newDealershipSchema } from './schemas';
+import { readTimeZone } from './timeZones';
 
 export const addDealershipCommand = new Command('add')
   .description('Add a dealership')
@@ -13,7 +14,8 @@ export const addDealershipCommand = new Command('add')
   .action(
     adminAction(async ({ db }, command) => {
       const fields = parseOrRefuse(newDealershipSchema, command.opts());
-      const { id, name } = await addDealership(db, fields);
+      const timeZone = await readTimeZone(db, fields.timeZone);
+      const { id, name } = await addDealership(db, { ...fields, timeZone });
       return { json: { id }, text: `Added ${name} with id ${id}` };
     }),
   );

@@ -11,7 +11,7 @@ create table leads (
   status text not null default 'new' check (status in ('new', 'contacted', 'qualified', 'won', 'lost')),
   wanted_vehicle text,
   trade_in text,
-  assignee_id uuid,
+  assignee_id uuid references users,
   follow_up_on date,
   waiting_since timestamptz(3),
   -- The wait that owners and managers have been reminded of.
@@ -21,9 +21,7 @@ create table leads (
   erased_at timestamptz(3),
   created_at timestamptz(3) not null default now(),
   updated_at timestamptz(3) not null default now(),
-  foreign key (dealership_id, vehicle_id) references vehicles (dealership_id, id),
-  -- Removing someone from the staff frees their leads.
-  foreign key (assignee_id, dealership_id) references memberships on delete set null (assignee_id)
+  foreign key (dealership_id, vehicle_id) references vehicles (dealership_id, id)
 );
 create index leads_by_status on leads (dealership_id, status, inquired_at, id);
 create index leads_by_assignee on leads (dealership_id, assignee_id, status, inquired_at, id)

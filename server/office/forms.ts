@@ -190,17 +190,6 @@ export const checkbox = (
     shownValue(request, name, checked ? 'on' : ''),
   );
 
-export const copyField = (request: FastifyRequest, field: Field) =>
-  labelled(
-    request,
-    field,
-    attributes =>
-      html`<input class="mono" ${attributes} value="${field.value}" readonly />
-        <button type="button" data-copy="${field.name}" aria-live="polite">
-          ${icon('copy')}<span>Copy</span>
-        </button>`,
-  );
-
 /** Says what a step that cannot be undone will do, and posts to its page to do it. */
 export function lastChance(
   reply: FastifyReply,

@@ -14,6 +14,8 @@ export const ICONS = [
   'eraser',
   'eye',
   'eye-off',
+  'file-spreadsheet',
+  'images',
   'info',
   'key-round',
   'log-out',

@@ -7,6 +7,8 @@ import { sendDocument, wordmark, type Page } from './page';
 
 const TABS = [
   { label: 'Staff', path: '/staff', icon: 'users' },
+  { label: 'Import', path: '/import', icon: 'upload' },
+  { label: 'Export', path: '/export', icon: 'download' },
   { label: 'Dealership', path: '/dealership', icon: 'building' },
   { label: 'Access log', path: '/log', icon: 'scroll-text' },
 ] as const satisfies { label: string; path: string; icon: IconName }[];

@@ -83,3 +83,23 @@ export const emptyState = (state: {
     <p class="secondary">${state.message}</p>
     ${state.action}
   </section>`;
+
+export const copyable = ({
+  label,
+  value,
+  hint,
+}: {
+  label: string;
+  value: string;
+  hint: string;
+}) =>
+  html`<div class="field" role="group" aria-label="${label}">
+    <span class="label">${label}</span>
+    <div class="control">
+      <code>${value}</code>
+      <button type="button" data-copy aria-live="polite">
+        ${icon('copy')}<span>Copy</span>
+      </button>
+    </div>
+    <p class="caption">${hint}</p>
+  </div>`;

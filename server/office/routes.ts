@@ -1,7 +1,9 @@
 import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import { notFound } from '@lotlight/domain/errors';
+import { exportPages } from '../export/pages';
 import type { Routes } from '../http/routes';
+import { importPages } from '../import/pages/routes';
 import { assetRoutes } from './assets';
 import { cookieOptions } from './cookies';
 import { refuseForgedPosts } from './csrf';
@@ -35,6 +37,8 @@ const PAGES: Routes[] = [
   dealershipPages,
   leadAddressPage,
   accessLogPage,
+  importPages,
+  exportPages,
 ];
 
 export const officeRoutes: Routes = async (root, context) => {

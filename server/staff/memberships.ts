@@ -48,6 +48,8 @@ const editStaff = <T>(
       .where('id', '=', dealershipId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => notFound('Dealership'));
+    // The database frees the open leads of someone who can no longer work them.
+    await announce(trx, dealershipId, { topic: 'leads' });
     return edit(trx, await listStaff(trx, dealershipId));
   });
 
@@ -166,6 +168,5 @@ export const revokeMembership = (db: Db, actor: Actor, userId: string) =>
       .where('userId', '=', userId)
       .execute();
     await record(trx, actor, `Removed ${nameOf(member)}`);
-    await announce(trx, dealershipId, { topic: 'leads' });
     return member;
   });

@@ -40,3 +40,15 @@ export async function signInToOffice(url, { email, password }) {
   visitor.answer = await visitor.post('/office/sign-in', { email, password });
   return visitor;
 }
+
+/** A new owner's API client, their signed-in `office`, and the `base` of their pages. */
+export async function addOfficeOwner(server, options?) {
+  const owner = await server.addMember('owner', options);
+  const office = await signInToOffice(server.url, owner.user);
+  return {
+    owner,
+    office,
+    dealership: owner.dealership,
+    base: `/office/${owner.dealership.id}`,
+  };
+}

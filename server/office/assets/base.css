@@ -92,6 +92,9 @@ a {
 }
 
 @media (min-width: 1024px) {
+  .actions.when-stacked {
+    display: none;
+  }
   .columns {
     grid-template-columns: minmax(0, 10fr) minmax(0, 7fr);
   }

@@ -53,7 +53,7 @@ fieldset {
   padding: 0;
   border: 0;
 }
-.field > label,
+.field > :is(label, .label),
 legend {
   padding: 0;
   color: var(--color-text-secondary);
@@ -100,9 +100,13 @@ legend {
 .control input[readonly] {
   color: var(--color-text-secondary);
 }
-.control input.mono[readonly] {
-  color: inherit;
+.control code {
+  flex: 1;
+  padding: var(--space-md) 0 var(--space-md) var(--space-md);
   font: var(--type-mono);
+  font-variant-ligatures: none;
+  word-break: break-all;
+  user-select: all;
 }
 .control select {
   padding-right: var(--size-touch);

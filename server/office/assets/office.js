@@ -11,14 +11,13 @@ for (const button of document.querySelectorAll('[data-reveal]')) {
 }
 
 for (const button of document.querySelectorAll('[data-copy]')) {
-  const input = document.getElementById(button.dataset.copy);
+  const { textContent } = button.previousElementSibling;
   const label = button.lastElementChild;
   // Browsers offer the clipboard only over HTTPS and on loopback.
   button.hidden = !navigator.clipboard;
-  input.addEventListener('focus', () => input.select());
   button.addEventListener('blur', () => (label.textContent = 'Copy'));
   button.addEventListener('click', async () => {
-    await navigator.clipboard.writeText(input.value);
+    await navigator.clipboard.writeText(textContent);
     label.textContent = 'Copied';
   });
 }

@@ -10,6 +10,7 @@ import {
   dealershipChangesSchema,
   factorTo,
 } from '../../dealerships/changes';
+import { listTimeZones } from '../../dealerships/timeZones';
 import type { Routes } from '../../http/routes';
 import { redirectWithNotice } from '../flash';
 import { formPage } from '../formPage';
@@ -50,10 +51,9 @@ function mileageQuestion(request: FastifyRequest, from: DistanceUnit) {
   return html`<div class="on-change-to-${to}">${question}</div>`;
 }
 
-function detailsCard(reply: FastifyReply) {
+function detailsCard(reply: FastifyReply, zones: string[]) {
   const { request } = reply;
   const { name, timeZone, distanceUnit, currency } = request.office.dealership;
-  const zones = new Set([...Intl.supportedValuesOf('timeZone'), timeZone]);
   const fields = [
     textField(request, { name: 'name', label: 'Name', value: name }),
     selectField(request, {
@@ -61,7 +61,7 @@ function detailsCard(reply: FastifyReply) {
       label: 'Time zone',
       value: timeZone,
       hint: "The dashboard's days begin and end by this clock.",
-      options: [...zones].map(value => ({ value, label: zoneName(value) })),
+      options: zones.map(value => ({ value, label: zoneName(value) })),
     }),
     selectField(request, {
       name: 'distanceUnit',
@@ -89,7 +89,7 @@ export const dealershipPages: Routes = async (app, context) => {
     access: 'office',
     async show(request, reply) {
       const cards = [
-        detailsCard(reply),
+        detailsCard(reply, await listTimeZones(context.db)),
         await leadAddressCard(context, request),
       ];
       return sendOfficePage(reply, {

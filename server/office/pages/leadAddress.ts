@@ -8,10 +8,10 @@ import {
 } from '../../intake/keys';
 import { redirectWithNotice } from '../flash';
 import { formPage } from '../formPage';
-import { copyField, lastChance } from '../forms';
+import { lastChance } from '../forms';
 import { html } from '../html';
 import { officePath, sendOfficePage } from '../layout';
-import { card, notice } from '../parts';
+import { card, copyable, notice } from '../parts';
 
 export async function leadAddressCard(
   { db, settings }: Context,
@@ -20,8 +20,7 @@ export async function leadAddressCard(
   const key = await intakeKey(db, request.member.dealershipId);
   const { email, url } = intakeAddresses(settings, key);
   const byMail = email
-    ? copyField(request, {
-        name: 'leadEmail',
+    ? copyable({
         label: 'For listing sites',
         value: email,
         hint: 'Give it as your ADF/XML or CRM email address.',
@@ -30,8 +29,7 @@ export async function leadAddressCard(
         'neutral',
         "This server doesn't take leads by email yet. Its operator can turn that on.",
       );
-  const byPost = copyField(request, {
-    name: 'leadUrl',
+  const byPost = copyable({
     label: 'For your website',
     value: url ?? `/intake/${key}`,
     hint: `Its forms post ADF or plain text to this ${url ? 'address' : 'path on this server'}.`,

@@ -31,6 +31,10 @@ const ROLE_TONES: Record<Role, Tone> = {
   sales: 'neutral',
 };
 
+const JUMP_TO_INVITATION = html`<div class="actions when-stacked">
+  <a class="button" href="#name">${icon('mail')}Invite someone</a>
+</div>`;
+
 const initialsOf = (name: string) =>
   (name.match(/(?<!\S)\p{L}/gu) ?? []).slice(0, 2).join('').toUpperCase();
 
@@ -116,9 +120,8 @@ export const staffPage: Routes = async (app, context) => {
         tab: 'Staff',
         title: 'Staff',
         lead: `${staff.length === 1 ? 'Only you have' : `${staff.length} people have`} access. A change holds from a person's very next tap.`,
-        body: html`<div class="columns">
-          ${rowList(rows)} ${invitationCard(reply)}
-        </div>`,
+        body: html`${rows.length > 2 && JUMP_TO_INVITATION}
+          <div class="columns">${rowList(rows)} ${invitationCard(reply)}</div>`,
       });
     },
     async submit({ member, body }, reply) {

@@ -79,8 +79,8 @@ test('a failure names its cause and prints nothing else', async () => {
   const { user, dealership } = await server.addMember('owner');
   for (const [line, cause] of [
     [
-      'dealership add --name X --currency Dollar --time-zone EST',
-      /currency code.*time zone name/,
+      'dealership add --name X --currency Dollar --time-zone UTC',
+      /currency code/,
     ],
     [
       'user add --email cy@example.com --name Cy --password-stdin',
