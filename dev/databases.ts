@@ -23,14 +23,6 @@ async function onServer(statement: string, values: string[] = []) {
   }
 }
 
-export async function databaseExists(name: string) {
-  const { rowCount } = await onServer(
-    'select from pg_database where datname = $1',
-    [name],
-  );
-  return rowCount === 1;
-}
-
 export async function createDatabase(name: string, template = 'template0') {
   await onServer(
     `create database ${escapeIdentifier(name)} template ${escapeIdentifier(template)} encoding 'UTF8'`,
@@ -42,4 +34,17 @@ export async function dropDatabase(name: string) {
   await onServer(
     `drop database if exists ${escapeIdentifier(name)} with (force)`,
   );
+}
+
+/** Set last, so that a seed that was interrupted starts again. */
+export async function markSeeded(name: string) {
+  await onServer(`comment on database ${escapeIdentifier(name)} is 'seeded'`);
+}
+
+export async function isSeeded(name: string) {
+  const { rowCount } = await onServer(
+    "select from pg_database where datname = $1 and shobj_description(oid, 'pg_database') = 'seeded'",
+    [name],
+  );
+  return rowCount === 1;
 }
