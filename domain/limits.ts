@@ -45,6 +45,7 @@ export const LIMITS = {
   note: 4_000,
   intakeBytes: 2 * MB,
   leadsPerMessage: 200,
+  mailBytes: 10 * MB,
   mailConnections: 100,
   redeliveryDays: 30,
   liveStreamMinutes: 15,
@@ -66,6 +67,17 @@ export const LIMITS = {
   requestBytes: MB / 4,
   idempotencyKey: 200,
   idempotencyDays: 30,
+  headerSeconds: 20,
+  requestSeconds: 300,
+  silentRequestSeconds: 60,
+
+  databaseConnectSeconds: 5,
+  silentDatabaseSeconds: 3,
+  idleTransactionSeconds: 60,
+  silentWorkerSeconds: 30,
+  jobRetryMinutes: 5,
+  jobTries: 1_000,
+  drainSeconds: 30,
 } as const;
 
 export interface Rate {

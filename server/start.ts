@@ -3,17 +3,22 @@ import type { Context } from './context';
 import { startLeadListener } from './intake/listener';
 import { startJobs } from './jobs/runner';
 
+interface Part {
+  close(): PromiseLike<unknown>;
+}
+
 /** Serves requests, takes lead mail and runs jobs. `close` lets them finish, then closes the context. */
 export async function startServer(context: Context) {
-  const app = buildApp(context);
-  const jobs = await startJobs(context);
-  let listener: Awaited<ReturnType<typeof startLeadListener>>;
+  const parts: (Part | undefined)[] = [];
   const close = async () => {
-    await Promise.all([app.close(), jobs.stop(), listener?.close()]);
+    await Promise.all(parts.map(part => part?.close()));
     await context.close();
   };
   try {
-    listener = await startLeadListener(context);
+    const app = buildApp(context);
+    parts.push(app);
+    parts.push(await startJobs(context));
+    parts.push(await startLeadListener(context));
     const { HOST: host, PORT: port } = context.settings;
     return { url: await app.listen({ host, port }), app, close };
   } catch (error) {

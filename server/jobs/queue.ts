@@ -1,6 +1,7 @@
 import { Logger, type SharedOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { z } from 'zod';
+import { LIMITS } from '@lotlight/domain/limits';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 
@@ -11,7 +12,7 @@ export interface Job {
   run(context: Context, payload: unknown): Promise<void>;
 }
 
-/** A job that is queued with a payload, and retried until it succeeds. */
+/** A job that is queued with a payload, and retried for days. After a crash it may run twice. */
 export function defineJob<Payload>(
   name: string,
   payloadSchema: z.ZodType<Payload>,
@@ -24,7 +25,7 @@ export function defineJob<Payload>(
     /** Queued in a transaction, the job exists only if that commits. */
     async enqueue(db: Db, payload: Payload, delaySeconds = 0) {
       await sql`select from graphile_worker.add_job(
-        ${name}, ${JSON.stringify(payload)}::json,
+        ${name}, ${JSON.stringify(payload)}::json, max_attempts => ${LIMITS.jobTries},
         run_at => now() + make_interval(secs => ${delaySeconds}))`.execute(db);
     },
   };

@@ -9,6 +9,7 @@ import { importJob } from '../import/job';
 import { pruneUploads } from '../import/uploads';
 import { sweepPhotosJob } from '../photos/sweep';
 import type { Job } from './queue';
+import { pruneFailedJobs } from './upkeep';
 
 export const pruneJob: Job = {
   name: 'prune',
@@ -20,6 +21,7 @@ export const pruneJob: Job = {
     await pruneVehicleMoves(db);
     await pruneIntakeReceipts(db);
     await pruneSessionsAndCodes(db);
+    await pruneFailedJobs(db);
   },
 };
 

@@ -9,33 +9,20 @@ import { startServer } from '../../server/start';
 import { createTestDatabase } from './database';
 import { createPeople } from './people';
 
-/** The real server in this process, with its own database, photo folder and mailbox. */
-export async function startTestServer(overrides = {}) {
-  const database = await createTestDatabase();
+/** A database, a photo folder and a mailbox, and the `environment` that points a server at them. */
+export async function createSurroundings(createDatabase = createTestDatabase) {
+  const database = await createDatabase();
   const mailbox = await startMailbox();
   const photoDir = await mkdtemp(path.join(tmpdir(), 'lotlight-photos-'));
-  const environment = {
-    DATABASE_URL: database.url,
-    PORT: '0',
-    PUBLIC_URL: 'https://lotlight.test',
-    PHOTO_DIR: photoDir,
-    ...mailbox.settings,
-    ...overrides,
-  };
-  const logLines = [];
-  const log = createLog('info', { write: line => logLines.push(line) });
-  const context = await openContext(readSettings(environment), log);
-  const server = await startServer(context);
   return {
-    ...server,
-    ...createPeople(context.db, server.url),
-    context,
-    db: context.db,
-    environment,
     mailbox,
-    logLines,
-    async close() {
-      await server.close();
+    environment: {
+      DATABASE_URL: database.url,
+      PUBLIC_URL: 'https://lotlight.test',
+      PHOTO_DIR: photoDir,
+      ...mailbox.settings,
+    },
+    async remove() {
       await mailbox.close();
       await database.drop();
       await rm(photoDir, { recursive: true, force: true });
@@ -43,13 +30,49 @@ export async function startTestServer(overrides = {}) {
   };
 }
 
-/** One server for a test file. `overrides` may be a function, called once stand-ins are up. */
+/**
+ * The real server in this process, in surroundings of its own. `overrides` are
+ * settings, or a function that makes them from the usual ones.
+ */
+export async function startTestServer(overrides = {}, createDatabase?) {
+  const { mailbox, remove, ...usual } =
+    await createSurroundings(createDatabase);
+  try {
+    const environment = {
+      ...usual.environment,
+      PORT: '0',
+      ...(typeof overrides === 'function'
+        ? await overrides(usual.environment)
+        : overrides),
+    };
+    const settings = readSettings(environment);
+    const logLines = [];
+    const log = createLog(settings.LOG_LEVEL, {
+      write: line => logLines.push(line),
+    });
+    const context = await openContext(settings, log);
+    const server = await startServer(context);
+    return {
+      ...server,
+      ...createPeople(context.db, server.url),
+      context,
+      db: context.db,
+      environment,
+      mailbox,
+      logLines,
+      close: () => server.close().finally(remove),
+    };
+  } catch (error) {
+    await remove();
+    throw error;
+  }
+}
+
+/** One server for a test file. */
 export function serverForTests(overrides = {}) {
   const server = {};
   beforeAll(async () => {
-    const settings =
-      typeof overrides === 'function' ? await overrides() : overrides;
-    Object.assign(server, await startTestServer(settings));
+    Object.assign(server, await startTestServer(overrides));
   });
   afterAll(() => server.close?.());
   return server;

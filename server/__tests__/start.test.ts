@@ -1,0 +1,50 @@
+import { once, EventEmitter } from 'node:events';
+import { sql } from 'kysely';
+import { createSurroundings } from '../../test/support/testServer';
+import { openContext } from '../context';
+import { pruneJob } from '../jobs/tasks';
+import { readSettings } from '../settings';
+import { startServer } from '../start';
+
+let surroundings;
+beforeAll(async () => (surroundings = await createSurroundings()));
+afterAll(() => surroundings.remove());
+
+const open = (PORT = '0') =>
+  openContext(
+    readSettings({ ...surroundings.environment, PORT, LOG_LEVEL: 'silent' }),
+  );
+
+test('a job that ends as the server closes is recorded as done', async () => {
+  const job = new EventEmitter();
+  jest.spyOn(pruneJob, 'run').mockImplementation(async () => {
+    job.emit('started');
+    await once(job, 'finish');
+  });
+  const watcher = await open();
+  const server = await startServer(await open());
+  await Promise.all([
+    once(job, 'started'),
+    sql`select from graphile_worker.add_job(${pruneJob.name})`.execute(
+      watcher.db,
+    ),
+  ]);
+
+  const closed = server.close();
+  setTimeout(() => job.emit('finish'), 200);
+  await closed;
+
+  const { rows } = await sql`select id from graphile_worker.jobs`.execute(
+    watcher.db,
+  );
+  await watcher.close();
+  expect(rows).toEqual([]);
+});
+
+test('a server whose port is taken says so and leaves nothing open', async () => {
+  const first = await startServer(await open());
+  const context = await open(new URL(first.url).port);
+  await expect(startServer(context)).rejects.toThrow('EADDRINUSE');
+  await first.close();
+  expect(context.pool.ended).toBe(true);
+});
