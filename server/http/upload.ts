@@ -1,4 +1,5 @@
 import { invalidField, Refusal } from '@lotlight/domain/errors';
+import { LIMITS } from '@lotlight/domain/limits';
 import type { FastifyRequest } from 'fastify';
 
 export const megabytes = (bytes: number) => `${bytes / 2 ** 20} MB`;
@@ -11,6 +12,17 @@ export async function receiveFile(
 ): Promise<{ name: string; bytes: Buffer }> {
   const missing = () =>
     invalidField(field, `Send one file as the multipart field "${field}"`);
+  const tooLarge = () =>
+    new Refusal(
+      'too_large',
+      `The file is larger than ${megabytes(limitBytes)}`,
+    );
+  if (
+    Number(request.headers['content-length']) >
+    limitBytes + LIMITS.requestBytes
+  ) {
+    throw tooLarge();
+  }
   try {
     const part = await request.file({
       limits: { fileSize: limitBytes, files: 1, fields: 10, fieldSize: 1_000 },
@@ -21,10 +33,7 @@ export async function receiveFile(
       throw missing();
     }
     if (part.file.truncated) {
-      throw new Refusal(
-        'too_large',
-        `The file is larger than ${megabytes(limitBytes)}`,
-      );
+      throw tooLarge();
     }
     return { name: part.filename ?? '', bytes };
   } catch (error) {

@@ -48,14 +48,14 @@ function withAdded(photoIds: string[], photoId: string) {
   return [...photoIds, photoId];
 }
 
-/** The files are on disk before the car points at them. */
+/** Gives the photo's id. The files are on disk before the car points at them. */
 export async function storePhoto(
   context: Context,
   car: CarKey,
   photo: PreparedPhoto,
   retryKey?: RetryKey,
 ) {
-  await context.db.transaction().execute(trx =>
+  return context.db.transaction().execute(trx =>
     createOnce(trx, retryKey, async photoId => {
       await writePhoto(context, car, photoId, photo);
       try {
@@ -76,7 +76,7 @@ export async function addPhoto(
   retryKey?: RetryKey,
 ) {
   await selectAlbum(context.db, car).executeTakeFirstOrThrow(noSuchCar);
-  await storePhoto(context, car, await preparePhoto(bytes), retryKey);
+  return storePhoto(context, car, await preparePhoto(bytes), retryKey);
 }
 
 /**

@@ -1,7 +1,11 @@
 import multipart from '@fastify/multipart';
 import { idSchema } from '@lotlight/domain/fields';
 import { LIMITS } from '@lotlight/domain/limits';
-import { photoOrderSchema } from '@lotlight/domain/photo';
+import {
+  photoOrderSchema,
+  photoPath,
+  uploadedVehicleSchema,
+} from '@lotlight/domain/photo';
 import { vehicleSchema } from '@lotlight/domain/vehicle';
 import { z } from 'zod';
 import type { Member } from '../auth/identify';
@@ -36,14 +40,19 @@ export const photoRoutes: Routes = async (app, context) => {
         summary: 'Add a photo, sent as the multipart field "photo"',
         consumes: ['multipart/form-data'],
         params: idParams,
-        response: { 201: vehicleSchema },
+        response: { 201: uploadedVehicleSchema },
       },
     },
     async (request, reply) => {
       const car = carOf(request);
       const { bytes } = await receiveFile(request, 'photo', LIMITS.photoBytes);
-      await addPhoto(context, car, bytes, retryKeyOf(request));
-      return reply.code(201).send(await vehicleOf(car));
+      const photoId = await addPhoto(context, car, bytes, retryKeyOf(request));
+      return reply
+        .code(201)
+        .send({
+          ...(await vehicleOf(car)),
+          addedPath: photoPath(car.vehicleId, photoId),
+        });
     },
   );
 
