@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+import type { FastifyReply } from 'fastify';
 import Papa from 'papaparse';
 
 export type Cell = string | number | null;
@@ -14,3 +16,16 @@ export const csvLines = (rows: Cell[][]) =>
 
 export const unguardFormula = (cell: string) =>
   cell.startsWith("'") && FORMULA.test(cell) ? cell.slice(1) : cell;
+
+export const sendCsv = (
+  reply: FastifyReply,
+  name: string,
+  content: string | Readable,
+) =>
+  reply
+    .type('text/csv; charset=utf-8')
+    .header(
+      'content-disposition',
+      `attachment; filename="lotlight-${name}.csv"`,
+    )
+    .send(content);

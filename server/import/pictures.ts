@@ -1,6 +1,5 @@
 import { Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
-import { vehicleTitle } from '@lotlight/domain/vehicle';
 import { findVin } from '@lotlight/domain/vin';
 import { sql } from 'kysely';
 import { preferring } from '../catalog/decoder/vocabulary';
@@ -30,15 +29,7 @@ async function carNamedBy(db: Db, dealershipId: string, fileName: string) {
   >`array[vin, upper(stock_number), upper(chassis_number)]`;
   const cars = await db
     .selectFrom('vehicles')
-    .select([
-      'id',
-      'year',
-      'make',
-      'model',
-      'stockNumber',
-      'status',
-      'photoIds',
-    ])
+    .select(['id', 'status', 'photoIds'])
     .select(carNumbers.as('numbers'))
     .where('dealershipId', '=', dealershipId)
     .where('removedAt', 'is', null)
@@ -68,13 +59,12 @@ export async function addNamedPicture(
 ) {
   const vehicle = await carNamedBy(context.db, dealershipId, file.name);
   const car = { dealershipId, vehicleId: vehicle.id };
-  const title = `${vehicleTitle(vehicle)} (${vehicle.stockNumber})`;
   const photo = await preparePhoto(file.bytes);
   for (const photoId of vehicle.photoIds) {
     if (photo.thumb.equals(await readPhoto(context, car, photoId, 'thumb'))) {
-      return { added: false, title };
+      return { added: false };
     }
   }
   await storePhoto(context, car, photo);
-  return { added: true, title };
+  return { added: true };
 }

@@ -7,25 +7,22 @@ import { cleanCell, shorten } from './cells/text';
 import type { Choices } from './fields';
 import { importJob } from './job';
 import { savePieces } from './pieces';
+import type { ImportTables } from './tables';
 
 export interface Owner {
   dealershipId: string;
   userId: string;
 }
 
-/** A job at work reports every second, so this much silence means it died. */
-const isStalled = sql<boolean>`(status in ('reading', 'importing') and updated_at < now() - interval '1 minute')`;
+/** A job at work reports twice a second, so a minute's silence means it died. */
+const statusNow = sql<ImportTables['imports']['status']>`case
+  when status in ('reading', 'importing') and updated_at < now() - interval '1 minute'
+  then 'failed' else status end`;
 
 const selectUploads = (db: Db, dealershipId: string) =>
   db
     .selectFrom('imports')
-    .select([
-      'id',
-      'fileName',
-      'status',
-      'createdAt',
-      isStalled.as('isStalled'),
-    ])
+    .select(['id', 'fileName', 'createdAt', statusNow.as('status')])
     .where('dealershipId', '=', dealershipId);
 
 export const recentUploads = (db: Db, dealershipId: string) =>
@@ -64,6 +61,9 @@ export async function startUpload(
   });
 }
 
+export type Step =
+  { status: 'reading'; choices?: Choices } | { status: 'importing' };
+
 /**
  * Has a job preview the file again with new choices, or import it as previewed.
  * `turn` is the one that the owner's page showed, so a second click, or a page
@@ -73,7 +73,7 @@ export async function continueUpload(
   db: Db,
   { dealershipId, userId }: Owner,
   { id, turn }: { id: string; turn: number },
-  step: { status: 'reading'; choices?: Choices } | { status: 'importing' },
+  step: Step,
 ) {
   await spendRate(db, `import ${dealershipId}`, RATES.importsPerDealership);
   await db.transaction().execute(async trx => {
@@ -93,7 +93,7 @@ export async function continueUpload(
       .where(
         step.status === 'importing'
           ? sql<boolean>`status = 'ready' and outcome->>'obstacle' is null`
-          : sql<boolean>`(status in ('ready', 'failed') or ${isStalled})`,
+          : sql<boolean>`${statusNow} in ('ready', 'failed')`,
       )
       .returning(['id', 'turn'])
       .executeTakeFirst();

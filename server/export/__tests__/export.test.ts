@@ -2,8 +2,9 @@ import { Readable } from 'node:stream';
 import { vehicleChangesSchema } from '@lotlight/domain/vehicle';
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { vinEnding } from '../../../test/support/cars';
 import { serverForTests } from '../../../test/support/testServer';
-import { DURANGO, vinNumbered } from '../../import/__tests__/files';
+import { DURANGO } from '../../import/__tests__/files';
 import { addImporter, counts } from '../../import/__tests__/lot';
 import { startExport } from '../startExport';
 
@@ -71,7 +72,7 @@ test('exported vehicles, imported into an empty dealership, are the same cars', 
     const added = await owner.addVehicle({
       ...car,
       stockNumber: `00${index}`,
-      vin: index % 3 ? vinNumbered(index) : null,
+      vin: index % 3 ? vinEnding(index) : null,
     });
     if (index % 5 === 0) {
       await sell(added, '2024-03-04T18:00:00.000Z');
@@ -97,7 +98,7 @@ test('exported vehicles, imported into an empty dealership, are the same cars', 
 test('a long lot is exported whole, without removed cars or those of others', async () => {
   await (await addImporter(server)).addVehicle();
   await owner.delete(`/vehicles/${(await owner.addVehicle()).id}`);
-  const vins = Array.from({ length: 450 }, (_, n) => vinNumbered(n + 1));
+  const vins = Array.from({ length: 450 }, (_, n) => vinEnding(n + 1));
   await owner.import(vins.map(VIN => ({ VIN })));
   expect((await rowsOf('vehicles')).map(row => row.VIN)).toEqual(vins);
 });

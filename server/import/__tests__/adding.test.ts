@@ -1,6 +1,7 @@
 import { shiftDay, todayIn } from '@lotlight/domain/calendar';
+import { vinEnding } from '../../../test/support/cars';
 import { serverForTests } from '../../../test/support/testServer';
-import { DURANGO, vinNumbered } from './files';
+import { DURANGO } from './files';
 import { addImporter, counts } from './lot';
 
 const server = serverForTests();
@@ -12,7 +13,7 @@ beforeEach(async () => {
 
 const many = count =>
   Array.from({ length: count }, (_, n) => ({
-    VIN: vinNumbered(n + 1),
+    VIN: vinEnding(n + 1),
     Stock: '',
   }));
 
@@ -55,11 +56,11 @@ test("old stock and old sales stay out of today's dashboard", async () => {
   const today = todayIn(owner.dealership.timeZone);
   const blank = { Age: '', 'Date In Stock': '', Status: '', 'Sold Date': '' };
   const report = await owner.import([
-    { ...blank, VIN: vinNumbered(1), Age: 45 },
-    { ...blank, VIN: vinNumbered(2), 'Date In Stock': shiftDay(today, -3) },
-    { ...blank, VIN: vinNumbered(3), 'Sold Date': shiftDay(today, -2) },
-    { ...blank, VIN: vinNumbered(4), Status: 'Sold' },
-    { ...blank, VIN: vinNumbered(5) },
+    { ...blank, VIN: vinEnding(1), Age: 45 },
+    { ...blank, VIN: vinEnding(2), 'Date In Stock': shiftDay(today, -3) },
+    { ...blank, VIN: vinEnding(3), 'Sold Date': shiftDay(today, -2) },
+    { ...blank, VIN: vinEnding(4), Status: 'Sold' },
+    { ...blank, VIN: vinEnding(5) },
   ]);
   const tiles = async period =>
     (await owner.get(`/dashboard?period=${period}`)).body;
@@ -80,7 +81,7 @@ test("old stock and old sales stay out of today's dashboard", async () => {
 
 test('each skipped row has its number and reason, and the others come in', async () => {
   const report = await owner.import(
-    `Lot report\n\nVIN,Make,Price\n${DURANGO},Dodge,100\n${DURANGO},Dodge,200\n,Honda,300\n${vinNumbered(1)},Dodge,1x2`,
+    `Lot report\n\nVIN,Make,Price\n${DURANGO},Dodge,100\n${DURANGO},Dodge,200\n,Honda,300\n${vinEnding(1)},Dodge,1x2`,
   );
   expect(report.added).toBe(1);
   expect(report.skipped).toEqual([

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { vinEnding } from '../../../test/support/cars';
 import { serverForTests } from '../../../test/support/testServer';
-import { DURANGO, vinNumbered } from './files';
+import { DURANGO } from './files';
 import { addImporter, counts } from './lot';
 
 const SUV = {
@@ -82,7 +83,7 @@ test('a sheet of stock numbers and prices reprices the lot', async () => {
 
 test('a reused stock number never overwrites the car that had it', async () => {
   const report = await owner.import([
-    { ...SUV, VIN: vinNumbered(1) },
+    { ...SUV, VIN: vinEnding(1) },
     { ...CLASSIC, Year: 1965, Make: 'Ford', Model: 'Mustang' },
   ]);
   expect(counts(report)).toEqual([2, 0, 0, 0]);
@@ -123,8 +124,8 @@ test('whatever numbers its rows share or lack, a file imported again changes not
     VIN: fc.constantFrom(
       '',
       '',
-      vinNumbered(1),
-      vinNumbered(2),
+      vinEnding(1),
+      vinEnding(2),
       'HULL-1',
       'HULL-2',
     ),

@@ -1,6 +1,7 @@
+import { vinEnding } from '../../../test/support/cars';
 import { meaningOf } from '../columns/heading';
 import { COLUMN_NAMES } from '../columns/names';
-import { csv, open, readRow, vinNumbered } from './files';
+import { csv, open, readRow } from './files';
 
 test.each([
   ['Stock #', 'stockNumber'],
@@ -77,7 +78,7 @@ describe('a file without a header', () => {
   const content = csv(
     [1, 2].map(n => [
       'U',
-      vinNumbered(n),
+      vinEnding(n),
       'DODGE',
       'DURANGO',
       2019,

@@ -1,15 +1,8 @@
-import { vinCheckDigit } from '@lotlight/domain/vin';
 import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/universal';
 import { openStockFile } from '../stockFile';
 
 export const DURANGO = '1C4RDJDG2KC812376';
-
-/** Another 2019 Durango. */
-export function vinNumbered(serial) {
-  const vin = DURANGO.slice(0, 11) + String(serial).padStart(6, '0');
-  return vin.slice(0, 8) + vinCheckDigit(vin) + vin.slice(9);
-}
 
 export const csv = (rows, options?) => Papa.unparse(rows, options);
 
