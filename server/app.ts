@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import fastify, {
   LogController,
@@ -7,6 +6,7 @@ import fastify, {
   type FastifyInstance,
 } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { notFound } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import { aiRoutes } from './ai/routes';
@@ -61,11 +61,13 @@ export function buildApp(context: Context): FastifyInstance {
     throw notFound('Route');
   });
 
+  // Built once here; Fastify's helmet plugin builds it again for every request.
+  const setSecureHeaders = helmet();
   app.addHook('onRequest', (request, reply, done) => {
     reply
       .header('x-request-id', request.id)
       .header('cache-control', 'no-store');
-    done();
+    setSecureHeaders(request.raw, reply.raw, () => done());
   });
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info(
@@ -81,7 +83,6 @@ export function buildApp(context: Context): FastifyInstance {
     done();
   });
 
-  app.register(helmet);
   app.register(swagger, openApiOptions);
   app.register(async guarded => {
     enforceAccess(guarded, context);

@@ -1,5 +1,5 @@
-import type { Pool } from 'pg';
 import type { Permissions, Role } from '@lotlight/domain/access';
+import type { Context } from '../context';
 import { digest } from '../secrets';
 
 export interface Caller {
@@ -35,12 +35,12 @@ const SETTLE_ROTATION =
 
 /** Who holds a session token, and their standing at a dealership if they have one. */
 export async function identify(
-  pool: Pool,
+  { pool, read }: Context,
   sessionToken: string,
   dealershipId: string | null,
 ): Promise<{ caller?: Caller; member?: Member }> {
   const tokenHash = digest(sessionToken);
-  const { rows } = await pool.query<Row>({
+  const rows = await read<Row>({
     name: 'identify',
     text: IDENTIFY,
     values: [tokenHash, dealershipId],

@@ -36,7 +36,11 @@ function openPool(settings: Settings, log: Logger, extra: PoolConfig = {}) {
 
 export function connect(settings: Settings, log: Logger) {
   const pool = openPool(settings, log);
-  const readers = openPool(settings, log, { max: 4, onConnect: fixPlans });
+  const readers = openPool(settings, log, {
+    max: 4,
+    pipeline: true,
+    onConnect: fixPlans,
+  });
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

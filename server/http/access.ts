@@ -28,7 +28,7 @@ function dealershipOf(request: FastifyRequest): string {
   return data ?? '';
 }
 
-export function enforceAccess(app: FastifyInstance, { pool }: Context) {
+export function enforceAccess(app: FastifyInstance, context: Context) {
   app.decorateRequest('caller');
   app.decorateRequest('member');
 
@@ -48,7 +48,7 @@ export function enforceAccess(app: FastifyInstance, { pool }: Context) {
     )?.[1];
     const dealershipId = access === 'signedIn' ? '' : dealershipOf(request);
     const { caller, member } = token
-      ? await identify(pool, token, dealershipId || null)
+      ? await identify(context, token, dealershipId || null)
       : {};
     if (!caller) {
       throw new Refusal('unauthenticated', 'Sign in to continue');
