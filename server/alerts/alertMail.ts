@@ -11,6 +11,9 @@ const HEADLINES: Record<AlertKind, string> = {
   reminder: `Waiting ${REMINDER_MINUTES} minutes`,
 };
 
+export const isAlert = (text: string) =>
+  /\/open\/leads\/[\da-f-]{36}\?dealership=/.test(text);
+
 /**
  * Names the buyer and the car and nothing more: a message can hold an income or
  * a birth date, and what sits in mailboxes can never be erased.

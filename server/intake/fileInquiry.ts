@@ -38,6 +38,7 @@ async function findVehicleId(trx: Db, dealershipId: string, inquiry: Inquiry) {
   }
   const byStock = await lot
     .where(sql`upper(stock_number)`, '=', sql`upper(${stock})`)
+    .orderBy('soldAt', order => order.desc().nullsFirst())
     .executeTakeFirst();
   const isAnotherCar = byStock?.vin && vin && isValidVin(vin);
   return byStock && !isAnotherCar ? byStock.id : null;

@@ -76,7 +76,7 @@ export async function startLeadListener({ settings, db, log }: Context) {
     // Without a certificate the library would offer its own, whose key is public.
     disabledCommands: tls ? ['AUTH'] : ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    size: LIMITS.intakeBytes,
+    size: LIMITS.mailBytes,
     maxClients: LIMITS.mailConnections,
     closeTimeout: 3_000,
     onRcptTo: ({ address }, _, done) =>

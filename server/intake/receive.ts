@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { Refusal } from '@lotlight/domain/errors';
 import { LIMITS, RATES } from '@lotlight/domain/limits';
+import { isAlert } from '../alerts/alertMail';
 import type { Db } from '../db/connect';
 import { spendRate } from '../http/rateLimit';
+import { lockBuyers } from '../leads/rows';
 import { digest } from '../secrets';
 import { fileInquiry } from './fileInquiry';
 import type { Inquiry } from './reader/inquiry';
@@ -10,10 +12,7 @@ import { readMessage } from './reader/readMessage';
 
 const receiveOnce = (db: Db, dealershipId: string, inquiry: Inquiry) =>
   db.transaction().execute(async trx => {
-    // One at a time per dealership, so that twins arriving together meet.
-    await sql`select pg_advisory_xact_lock(hashtext('intake'), hashtext(${dealershipId}))`.execute(
-      trx,
-    );
+    await lockBuyers(trx, dealershipId);
 
     // Taken from the reading, so the same lead in another wrapping matches.
     const fingerprint = digest(JSON.stringify(inquiry));
@@ -56,7 +55,10 @@ export async function receiveMessage(
 
   const leadIds = new Set<string>();
   for (const inquiry of inquiries) {
-    leadIds.add(await receiveOnce(db, dealershipId, inquiry));
+    // A mailbox that forwards everything here would turn each alert into the next lead.
+    if (!(inquiry.buyerInferred && isAlert(inquiry.message ?? ''))) {
+      leadIds.add(await receiveOnce(db, dealershipId, inquiry));
+    }
   }
   return [...leadIds];
 }

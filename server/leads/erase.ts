@@ -4,6 +4,7 @@ import type { Db } from '../db/connect';
 import { logAccess } from '../dealerships/accessLog';
 import {
   addActivity,
+  lockBuyers,
   lockLead,
   lockLeadsSharingContact,
   NOW,
@@ -30,6 +31,7 @@ export const eraseBuyer = (
   leadId: string,
 ) =>
   db.transaction().execute(async trx => {
+    await lockBuyers(trx, dealershipId);
     const named = await lockLead(trx, dealershipId, leadId);
     const others = await lockLeadsSharingContact(trx, dealershipId, named);
     const leads = [

@@ -21,6 +21,13 @@ export async function lockLead(trx: Db, dealershipId: string, id: string) {
     .executeTakeFirstOrThrow(() => notFound('Lead'));
 }
 
+/** One at a time per dealership, for work that spans a buyer's leads. */
+export async function lockBuyers(trx: Db, dealershipId: string) {
+  await sql`select pg_advisory_xact_lock(hashtext('buyers'), hashtext(${dealershipId}))`.execute(
+    trx,
+  );
+}
+
 /** The leads that may be this buyer's, by phone or e-mail, latest first. */
 export async function lockLeadsSharingContact(
   trx: Db,

@@ -2,10 +2,12 @@ import type { ContactWay, Lead } from '@lotlight/domain/lead';
 import { leadText } from '../constants/text/leads';
 import { useDevice } from '../services/device';
 import { isUnreachable } from '../services/http/ApiError';
+import { pause } from '../utils/pause';
 import { toast } from '../utils/toast';
 import { useLogActivity } from './useLeadWrites';
 
 const RETRIES = 3;
+const DOUBLE_TAP_MS = 700;
 
 /** Opens the dialer, messages or mail, and logs it only if that app opened. */
 export function useContactBuyer(lead: Lead) {
@@ -30,7 +32,8 @@ export function useContactBuyer(lead: Lead) {
 
   return (way: ContactWay, link: string) =>
     links.open(link).then(
-      () => log(way),
+      // Long enough to absorb a double tap, but a slow network must not block a redial.
+      () => Promise.race([log(way), pause(DOUBLE_TAP_MS)]),
       () => toast.error(leadText.notOnDevice),
     );
 }

@@ -66,6 +66,13 @@ test("everyone who works leads and wants alerts gets one, without the buyer's wo
   expect(page.body).not.toContain('Zoë');
 });
 
+test('an alert that is forwarded to the lead address starts no loop', async () => {
+  const { intake } = await team();
+  await intake.send(adf());
+  const [alert] = await delivered();
+  expect(await intake.send(alert.text, 'text/plain')).toEqual([]);
+});
+
 test('a buyer who writes again alerts only the person who has the lead', async () => {
   const { sam, intake } = await team();
   const [id] = await intake.send(adf());

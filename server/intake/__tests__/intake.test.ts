@@ -48,6 +48,13 @@ describe('the car', () => {
     expect((await leadFrom(about(VIN))).vehicleId).toBeNull();
   });
 
+  test('is the unsold one of those that share a stock number', async () => {
+    const sold = await owner.addVehicle({ stockNumber: '00731' });
+    await owner.patch(`/vehicles/${sold.id}`, { status: 'sold' });
+    const car = await owner.addVehicle({ stockNumber: '00731' });
+    expect((await leadFrom(adf())).vehicleId).toBe(car.id);
+  });
+
   test('is kept by name, with the trade-in, when only another dealership has it', async () => {
     await (
       await server.addMember()

@@ -17,6 +17,7 @@ const LABELS = {
   trim: '(vehicle )?trim',
   vin: '(vehicle )?vin( number| no)?',
   stock: '(vehicle )?(stock|stk) ?(number|no|num|id)?',
+  dealer: '(dealer(ship)?|seller|vendor)( info(rmation)?| details| contact)?',
   tradeIn: 'trade( ?in)?( .+)?',
 };
 
@@ -54,6 +55,14 @@ function readLine(text: string): Line {
 
 const isLabelled = (line: Line | undefined) => line?.value !== undefined;
 
+/** Under "Trade-in:" a make is the buyer's own car's; under "Dealer:" a phone is ours. */
+function topicUnder(heading: Topic | undefined, topic: Topic): Topic {
+  const isClaimed =
+    (heading === 'tradeIn' && /^(year|make|model|trim|vin)$/.test(topic)) ||
+    (heading === 'dealer' && /^(name|phone|mobile|email)$/.test(topic));
+  return isClaimed ? heading : topic;
+}
+
 /**
  * Splits text into lines and gives each known label its value, which may stand
  * on the next line. A message runs on to the next known label or block of
@@ -63,7 +72,7 @@ export function readLines(text: string): Line[] {
   const lines = text.split('\n').map(line => readLine(line.trim()));
   const result: Line[] = [];
   let open: Line | undefined;
-  let inTradeIn = false;
+  let heading: Topic | undefined;
 
   lines.forEach((line, index) => {
     const startsBlock = isLabelled(line) && isLabelled(lines[index + 1]);
@@ -76,16 +85,10 @@ export function readLines(text: string): Line[] {
       return;
     }
 
-    // Under a "Trade-in:" heading, the year, make and VIN are the buyer's own car.
     if (line.text === '' || (line.value === '' && startsBlock)) {
-      inTradeIn = line.topic === 'tradeIn';
-    } else if (
-      inTradeIn &&
-      /^(year|make|model|trim|vin)$/.test(`${line.topic}`)
-    ) {
-      line.topic = 'tradeIn';
+      heading = line.topic;
     } else if (line.topic) {
-      inTradeIn = false;
+      line.topic = topicUnder(heading, line.topic);
     }
     open = line.topic && line;
     result.push(line);

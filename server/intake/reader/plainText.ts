@@ -22,6 +22,7 @@ export interface Envelope {
 
 const LEAD_FROM =
   /\b(?:lead|submission|notification)\s(?:from|via)\s([\p{L}\d][\p{L}\d.&-]{0,40}[\p{L}\d])/iu;
+const FORWARD_MARK = /^(-{2,20} ?|begin )forwarded message/im;
 const PHONE_CUE = /\b(?:call|caller|text|phone|cell|reach)\b[^,;\n]{0,80}/gi;
 const STOCK_IN_PROSE =
   /\bstock ?(?:#|no\.?|number) ?([A-Z-]{0,6}\d[\w-]{0,20})/i;
@@ -45,7 +46,8 @@ function writerOf({ subject = '', senderName, senderAddress }: Envelope) {
 /** Reads "Label: value" text. Any other text becomes the inquiry's message. */
 export function readPlainText(body: string, envelope: Envelope = {}): Inquiry {
   const text = unquoted(body).replace(/<!\[CDATA\[|\]\]>/g, '');
-  const lines = readLines(text);
+  // What stands above a forwarded message is the forwarder's note and signature.
+  const lines = readLines(text.slice(Math.max(0, text.search(FORWARD_MARK))));
   const all = (topic: Topic) =>
     lines.flatMap(line => (line.topic === topic ? (line.value ?? []) : []));
   const first = (topic: Topic, read = oneLine) =>

@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { toStorable } from '@lotlight/domain/fields';
+import { LIMITS } from '@lotlight/domain/limits';
 import { simpleParser, type Attachment } from 'mailparser';
 import { readAdf } from './adf';
 import { htmlText, looksLikeHtml } from './htmlText';
@@ -10,9 +11,12 @@ import { adfWithin } from './unwrap';
 
 const MAIL_HEADER = /^(mime-version|message-id|received|return-path):/im;
 
+/** Only pictures make a mail larger than this, so no more of any text is read. */
+const bounded = (text = '') => text.slice(0, LIMITS.intakeBytes);
+
 function textOf(bytes: Uint8Array): string {
   const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'latin1');
-  return toStorable(text).replace(/\r\n?/g, '\n');
+  return toStorable(bounded(text)).replace(/\r\n?/g, '\n');
 }
 
 const namesBuyer = ({ buyerName, buyerPhone, buyerEmail }: Inquiry) =>
@@ -47,10 +51,11 @@ async function readMail(raw: Buffer, isAttached = false): Promise<Inquiry[]> {
     skipTextToHtml: true,
     skipImageLinks: true,
   });
-  const html = mail.html || '';
+  const text = bounded(mail.text);
+  const html = bounded(mail.html || '');
   const files = mail.attachments.filter(isText).map(f => textOf(f.content));
 
-  const [adf] = [files, [mail.text ?? ''], [html]]
+  const [adf] = [files, [text], [html]]
     .map(texts => texts.flatMap(adfInquiries))
     .filter(inquiries => inquiries.length > 0);
   if (adf) {
@@ -68,7 +73,7 @@ async function readMail(raw: Buffer, isAttached = false): Promise<Inquiry[]> {
     .map(
       part => `[Attachment not kept - ${part.filename ?? part.contentType}]`,
     );
-  const body = mail.text?.trim() || htmlText(html);
+  const body = text.trim() || htmlText(html);
   const sender = (mail.replyTo ?? mail.from)?.value[0];
   return [
     readPlainText([body, ...files, ...unread].join('\n\n'), {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { eventually } from '../../../test/support/eventually';
+import { watchLive } from '../../../test/support/live';
 import { serverForTests } from '../../../test/support/testServer';
 import { openContext } from '../../context';
 import { startServer } from '../../start';
@@ -7,22 +7,7 @@ import { LIVE_CHANNEL } from '../announce';
 
 const server = serverForTests();
 
-async function watch(member, url = server.url) {
-  const response = await fetch(`${url}/live`, { headers: member.headers });
-  let text = '';
-  const ended = (async () => {
-    for await (const chunk of response.body) {
-      text += Buffer.from(chunk);
-    }
-  })();
-  const changes = () =>
-    [...text.matchAll(/^data: (.*)\n/gm)].map(([, data]) => JSON.parse(data));
-  return {
-    status: response.status,
-    ended,
-    hears: expected => eventually(() => expect(changes()).toEqual(expected)),
-  };
-}
+const watch = (member, url = server.url) => watchLive(url, member);
 
 test("an app hears of its own dealership's changes, and of leads only if it may", async () => {
   const [owner, rival] = [await server.addMember(), await server.addMember()];

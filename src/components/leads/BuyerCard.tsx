@@ -64,7 +64,7 @@ function Detail({ icon: Icon, value, missing }: DetailProps) {
 const styles = StyleSheet.create({
   card: { gap: space.sm, borderRadius: radii.row },
   detail: { flexDirection: 'row', alignItems: 'center', gap: space.row },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
   message: {
     marginTop: space.xs,
     paddingTop: space.md,

@@ -10,6 +10,8 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { LeadBadges } from './LeadBadges';
 
+const LONG_NAME = 24;
+
 export function BuyerHeading({ lead }: { lead: Lead }) {
   const navigation = useNavigation();
   const { ago } = useFormat();
@@ -20,7 +22,11 @@ export function BuyerHeading({ lead }: { lead: Lead }) {
         <AppText variant="kicker" color="accent" numberOfLines={2}>
           {[lead.source, ago(lead.inquiredAt, now)].filter(Boolean).join(' · ')}
         </AppText>
-        <AppText variant="headline">{lead.buyerName}</AppText>
+        <AppText
+          variant={lead.buyerName.length > LONG_NAME ? 'section' : 'headline'}
+        >
+          {lead.buyerName}
+        </AppText>
         <View style={styles.badges}>
           <LeadBadges lead={lead} now={now} />
         </View>

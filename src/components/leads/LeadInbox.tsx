@@ -1,18 +1,18 @@
-import { LEAD_STATUSES, type LeadStatus } from '@lotlight/domain/lead';
+import type { LeadStatus } from '@lotlight/domain/lead';
 import { LIMITS } from '@lotlight/domain/limits';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { leadListText, leadStatusLabels } from '../../constants/text/leads';
+import { leadListText } from '../../constants/text/leads';
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useLeadCounts, usePrefetchLeadTabs } from '../../hooks/useLeads';
 import { useMembership } from '../../hooks/useMembership';
 import { Chip } from '../Chip';
-import { ChipRow } from '../ChipRow';
 import { SearchPill } from '../SearchPill';
 import { LeadList, type LeadListProps } from './LeadList';
+import { StatusSegments } from './StatusSegments';
 
 /** The tabs, filters and search over the list. A search or "due" spans all tabs. */
 export function LeadInbox(list: Omit<LeadListProps, 'selection'>) {
@@ -40,41 +40,39 @@ export function LeadInbox(list: Omit<LeadListProps, 'selection'>) {
 
   return (
     <>
-      <SearchPill
-        label={leadListText.search}
-        placeholder={leadListText.searchHint}
-        maxLength={LIMITS.searchLength}
-        value={search}
-        onChangeText={setSearch}
-        style={styles.search}
-      />
-      <ChipRow
-        role="tab"
-        label={leadListText.tabs}
-        options={LEAD_STATUSES.map(value => ({
-          value,
-          label: leadStatusLabels[value],
-          count: counts?.[value],
-        }))}
-        value={status}
-        onChange={handleTab}
-      />
-      <View style={styles.filters}>
-        <Chip
-          role="checkbox"
-          icon={UserRound}
-          label={leadListText.mine}
-          selected={onlyMine}
-          onPress={() => setOnlyMine(!onlyMine)}
+      <View style={styles.controls}>
+        <SearchPill
+          label={leadListText.search}
+          placeholder={leadListText.searchHint}
+          maxLength={LIMITS.searchLength}
+          value={search}
+          onChangeText={setSearch}
+          style={styles.search}
         />
-        <Chip
-          role="checkbox"
-          icon={CalendarClock}
-          label={leadListText.due}
-          count={dueCount || undefined}
-          selected={onlyDue}
-          onPress={() => setOnlyDue(!onlyDue)}
+        <StatusSegments
+          role="tab"
+          label={leadListText.tabs}
+          counts={counts}
+          value={status}
+          onChange={handleTab}
         />
+        <View style={styles.filters}>
+          <Chip
+            role="checkbox"
+            icon={UserRound}
+            label={leadListText.mine}
+            selected={onlyMine}
+            onPress={() => setOnlyMine(!onlyMine)}
+          />
+          <Chip
+            role="checkbox"
+            icon={CalendarClock}
+            label={leadListText.due}
+            count={dueCount || undefined}
+            selected={onlyDue}
+            onPress={() => setOnlyDue(!onlyDue)}
+          />
+        </View>
       </View>
       <LeadList
         {...list}
@@ -90,11 +88,7 @@ export function LeadInbox(list: Omit<LeadListProps, 'selection'>) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: space.gutter, marginBottom: space.xs },
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    paddingHorizontal: space.gutter,
-  },
+  controls: { gap: space.xs, paddingHorizontal: space.gutter },
+  search: { marginBottom: space.xs + space.xxs },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

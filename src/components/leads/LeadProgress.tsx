@@ -1,23 +1,13 @@
-import {
-  isOpen,
-  LEAD_STATUSES,
-  type Lead,
-  type LeadStatus,
-} from '@lotlight/domain/lead';
+import { isOpen, type Lead, type LeadStatus } from '@lotlight/domain/lead';
 import { useState } from 'react';
-import { leadStatusLabels, leadText } from '../../constants/text/leads';
+import { leadText } from '../../constants/text/leads';
 import { useChangeLead } from '../../hooks/useLeadWrites';
 import { usePermission } from '../../hooks/usePermission';
-import { ChipRow } from '../ChipRow';
 import { FieldFrame } from '../FieldFrame';
 import { SellSheet } from '../vehicles/SellSheet';
 import { AssigneeField } from './AssigneeField';
 import { FollowUpField } from './FollowUpField';
-
-const STATUS_OPTIONS = LEAD_STATUSES.map(value => ({
-  value,
-  label: leadStatusLabels[value],
-}));
+import { StatusSegments } from './StatusSegments';
 
 /** Status, follow-up and assignee. Each saves as it is chosen. */
 export function LeadProgress({ lead }: { lead: Lead }) {
@@ -37,10 +27,10 @@ export function LeadProgress({ lead }: { lead: Lead }) {
   return (
     <>
       <FieldFrame label={leadText.status}>
-        <ChipRow
-          wrap
+        <StatusSegments
+          role="radio"
           label={leadText.status}
-          options={STATUS_OPTIONS}
+
           value={lead.status}
           onChange={handleStatus}
         />

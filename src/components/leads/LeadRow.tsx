@@ -66,7 +66,9 @@ function CarLine({
 }: Pick<LeadRowProps, 'lead'>) {
   return (
     <View style={styles.line}>
-      <Car size={sizes.iconSmall} color={colors.textSecondary} />
+      <View>
+        <Car size={sizes.iconSmall} color={colors.textSecondary} />
+      </View>
       <AppText
         variant="label"
         color={vehicleTitle ? 'text' : 'textHint'}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { leadText } from '../../constants/text/leads';
-import { sizes } from '../../constants/theme';
+import { sizes, space } from '../../constants/theme';
 import { AppText, type AppTextProps } from '../AppText';
 import { Touchable } from '../Touchable';
 
@@ -38,5 +38,9 @@ export function LongText({ text, ...look }: AppTextProps & { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  toggle: { minHeight: sizes.touch, justifyContent: 'center' },
+  toggle: {
+    minHeight: sizes.touch,
+    justifyContent: 'center',
+    marginBottom: -space.row,
+  },
 });

@@ -30,7 +30,7 @@ export const leadListText = {
   none: {
     title: 'No inquiries yet',
     message:
-      'Inquiries from your website and listing sites arrive here by themselves. Add walk-ins and callers yourself.',
+      'Inquiries from your website and listing sites arrive here by themselves. You can add callers and visitors too.',
   },
   noneForCar: {
     title: 'No inquiries yet',

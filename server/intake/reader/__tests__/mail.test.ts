@@ -44,6 +44,14 @@ describe('labelled text', () => {
     ['as it is', text => text],
     ['from Windows', text => text.replace(/\n/g, '\r\n')],
     ['in a forward', text => text.replace(/^/gm, '> ')],
+    [
+      'under a signature',
+      text => `Cell: 5125550100\n\n---- Forwarded message ----\n${text}`,
+    ],
+    [
+      "after the dealer's details",
+      text => `Dealer:\nName: Harbor\nEmail: desk@harbor.example\n\n${text}`,
+    ],
     ['with bold labels', text => text.replace(/^([\w #-]{3,}:)/gm, '*$1*')],
     ['with values below', text => text.replace(/(Name|Cell|VIN): /g, '$1:\n')],
     ['as HTML', text => `<div>${text.replace(/\n/g, '<br>')}</div>`],
