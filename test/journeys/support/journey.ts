@@ -1,5 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import {
+  createEmptyDatabase,
+  createTestDatabase,
+} from '../../support/database';
 import { startStack } from './stack';
 
 // Chromium reports every refusal and lost connection, which journeys cause on purpose.
@@ -7,11 +11,14 @@ const EXPECTED_NOISE =
   /^Failed to load resource: (net::|.* status of (4\d\d|503))/;
 
 export const test = base.extend({
+  /** Whether the servers start on a database without so much as a table. */
+  startsEmpty: [false, { scope: 'worker', option: true }],
+
   stack: [
-    // Playwright reads a fixture's needs from this pattern.
-    // eslint-disable-next-line no-empty-pattern
-    async ({}, provide) => {
-      const stack = await startStack();
+    async ({ startsEmpty }, provide) => {
+      const stack = await startStack(
+        startsEmpty ? createEmptyDatabase : createTestDatabase,
+      );
       await provide(stack);
       await stack.close();
     },

@@ -4,3 +4,6 @@ export async function openOffice(page, { email, password }) {
   await page.getByLabel('Password').fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
+
+export const follow = (page, name) =>
+  page.getByRole('link', { name, exact: true }).click();
