@@ -13,8 +13,9 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
-  type QueryKey,
 } from '@tanstack/react-query';
+import { amend, readAgain } from '../services/cache/amend';
+import { BY_CURSOR } from '../services/cache/paging';
 import type { Api } from '../services/http/api';
 import { hasStatus, type ApiError } from '../services/http/ApiError';
 import * as vehicles from '../services/vehicles';
@@ -37,36 +38,10 @@ export const vehicleKeys = {
 const PAGE_SIZE = 50;
 const UNUSED_LIST_MS = 60_000;
 
-const BY_CURSOR = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
-};
-
 const cachedLists = (queryClient: QueryClient) =>
   queryClient.getQueriesData<InfiniteData<Page<VehicleSummary>>>({
     queryKey: vehicleKeys.lists,
   });
-
-/** Changes a cached answer. A request that left before the change starts over. */
-function amend<Data>(
-  queryClient: QueryClient,
-  queryKey: QueryKey,
-  change: (data?: Data) => Data | undefined,
-) {
-  queryClient.setQueryData<Data>(queryKey, change, {
-    // News of one car makes the rest of an answer no fresher.
-    updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt,
-  });
-  if (queryClient.isFetching({ queryKey, exact: true })) {
-    void readAgain(queryClient, queryKey);
-  }
-}
-
-// Invalidating alone would join a first request that is already under way.
-async function readAgain(queryClient: QueryClient, queryKey: QueryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
 
 /** Shows a car's newest state everywhere, without reading whole lists again. */
 export function storeVehicle(queryClient: QueryClient, vehicle: Vehicle) {
