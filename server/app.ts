@@ -17,6 +17,7 @@ import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
 import { dashboardRoutes } from './dashboard/routes';
 import { enforceAccess } from './http/access';
+import { connectionLimits, hangUpOnceDrained } from './http/connections';
 import { sendError, validateWithZod } from './http/errors';
 import { openApiOptions } from './http/openApi';
 import { operationRoutes } from './http/operations';
@@ -53,7 +54,9 @@ export function buildApp(context: Context): FastifyInstance {
     trustProxy: context.settings.TRUST_PROXY ?? false,
     bodyLimit: LIMITS.requestBytes,
     frameworkErrors: sendError,
+    ...connectionLimits(),
   });
+  hangUpOnceDrained(app);
   app.setValidatorCompiler(validateWithZod);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);

@@ -1,9 +1,18 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { DatabaseError, Pool, TypeOverrides, types, type PoolConfig } from 'pg';
+import {
+  DatabaseError,
+  Pool,
+  TypeOverrides,
+  types,
+  type ClientConfig,
+  type PoolConfig,
+} from 'pg';
 import type { Logger } from 'pino';
+import { LIMITS } from '@lotlight/domain/limits';
 import type { Settings } from '../settings';
-import { fixPlans, readerOn } from './reader';
+import { READ_SETTINGS, readerOn } from './reader';
 import type { Tables } from './schema';
+import { startWatchdog, WatchedClient } from './watchdog';
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
@@ -17,36 +26,53 @@ apiTypes.setTypeParser(types.builtins.TIMESTAMPTZ, value =>
   new Date(value).toISOString(),
 );
 
-function openPool(settings: Settings, log: Logger, extra: PoolConfig = {}) {
-  const pool = new Pool({
-    connectionString: settings.DATABASE_URL,
-    max: settings.DATABASE_CONNECTIONS,
-    connectionTimeoutMillis: 5_000,
-    keepAlive: true,
-    types: apiTypes,
-    ...extra,
-  });
-  // Unheard, a dropped connection would end the process; the pool replaces it.
-  const reportDrop = (err: Error) =>
-    log.warn({ err }, 'database connection lost');
-  pool.on('error', reportDrop);
-  pool.on('connect', client => client.on('error', reportDrop));
-  return pool;
-}
+// PostgreSQL frees the locks of a server that vanished, instead of waiting two hours.
+const lapseSettings = () => [
+  `idle_in_transaction_session_timeout='${LIMITS.idleTransactionSeconds}s'`,
+  'tcp_keepalives_idle=15',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
 
 export function connect(settings: Settings, log: Logger) {
-  const pool = openPool(settings, log);
-  const readers = openPool(settings, log, {
-    max: 4,
-    pipeline: true,
-    onConnect: fixPlans,
-  });
+  const config: ClientConfig = {
+    connectionString: settings.DATABASE_URL,
+    connectionTimeoutMillis: LIMITS.databaseConnectSeconds * 1_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 15_000,
+    types: apiTypes,
+  };
+  const watchdog = startWatchdog(config);
+
+  function openPool(options: PoolConfig, ownSettings: string[] = []) {
+    const sessionSettings = [...lapseSettings(), ...ownSettings];
+    // Unheard, a dropped connection would end the process; the pool replaces it.
+    const reportDrop = (err: Error) =>
+      log.warn({ err }, 'database connection lost');
+    return new Pool({
+      ...config,
+      ...options,
+      Client: WatchedClient,
+      async onConnect(client) {
+        await watchdog.watch(client as WatchedClient);
+        await client.query(
+          sessionSettings.map(setting => `set ${setting}`).join(';'),
+        );
+      },
+    })
+      .on('connect', client => client.on('error', reportDrop))
+      .on('error', () => {});
+  }
+
+  const pool = openPool({ max: settings.DATABASE_CONNECTIONS });
+  const readers = openPool({ max: 4, pipeline: true }, READ_SETTINGS);
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   const close = async () => {
     await Promise.all([pool.end(), readers.end()]);
+    watchdog.stop();
   };
   return { db, pool, read: readerOn(readers), close };
 }

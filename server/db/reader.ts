@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ClientBase, Pool, PoolClient, QueryResultRow } from 'pg';
+import type { Pool, PoolClient, QueryResultRow } from 'pg';
 import type { Query } from './prepared';
 
 /** Runs a prepared read on connections of its own, which writes cannot use up. */
@@ -17,9 +17,6 @@ export const READ_SETTINGS = [
   'jit=off',
   'max_parallel_workers_per_gather=0',
 ];
-
-export const fixPlans = (client: ClientBase) =>
-  client.query(READ_SETTINGS.map(setting => `set ${setting}`).join(';'));
 
 const LARGEST_BATCH = 8;
 

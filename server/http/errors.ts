@@ -6,14 +6,8 @@ import type {
 } from 'fastify';
 import type { z } from 'zod';
 import { notFound, Refusal, refusalFromZod } from '@lotlight/domain/errors';
+import { isOutage } from '../db/unreachable';
 import { RateRefusal } from './rateLimit';
-
-// Lost connections, exhausted resources, shutdowns and timed-out statements.
-const OUTAGE_CODE =
-  /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
-// pg gives these no code.
-const OUTAGE_MESSAGE =
-  /^(Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;
 
 /** What to tell the sender of a request that failed. Logs what is our own fault. */
 export function toRefusal(
@@ -30,7 +24,7 @@ export function toRefusal(
     return new Refusal('invalid', error.message);
   }
   request.log.error({ err: error }, 'request failed');
-  return OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message)
+  return isOutage(error)
     ? new Refusal(
         'unavailable',
         "The server can't reach its database. Try again in a moment",
