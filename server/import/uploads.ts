@@ -7,22 +7,16 @@ import { cleanCell, shorten } from './cells/text';
 import type { Choices } from './fields';
 import { importJob } from './job';
 import { savePieces } from './pieces';
-import type { ImportTables } from './tables';
 
 export interface Owner {
   dealershipId: string;
   userId: string;
 }
 
-/** A job at work reports twice a second, so a minute's silence means it died. */
-const statusNow = sql<ImportTables['imports']['status']>`case
-  when status in ('reading', 'importing') and updated_at < now() - interval '1 minute'
-  then 'failed' else status end`;
-
 const selectUploads = (db: Db, dealershipId: string) =>
   db
     .selectFrom('imports')
-    .select(['id', 'fileName', 'createdAt', statusNow.as('status')])
+    .select(['id', 'fileName', 'status', 'createdAt'])
     .where('dealershipId', '=', dealershipId);
 
 export const recentUploads = (db: Db, dealershipId: string) =>
@@ -93,7 +87,7 @@ export async function continueUpload(
       .where(
         step.status === 'importing'
           ? sql<boolean>`status = 'ready' and outcome->>'obstacle' is null`
-          : sql<boolean>`${statusNow} in ('ready', 'failed')`,
+          : sql<boolean>`status in ('ready', 'failed')`,
       )
       .returning(['id', 'turn'])
       .executeTakeFirst();

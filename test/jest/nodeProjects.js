@@ -1,7 +1,6 @@
 // Jest loads CommonJS only, so these ES-module packages go through Babel too.
 const ES_MODULES = [
   '@exodus/bytes',
-  '@fastify/cookie',
   '@noble/hashes',
   'dom-serializer',
   'domelementtype',

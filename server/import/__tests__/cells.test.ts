@@ -18,6 +18,9 @@ test.each([
   ['Stock', '00042', { stockNumber: '00042' }],
   ['Stock', '="00042"', { stockNumber: '00042' }],
   ['Stock', '4008.0', { stockNumber: '4008' }],
+  ['Stock', '4\u00a0008', { stockNumber: '4008' }],
+  ['VIN', `${DURANGO} (checked)`, { vin: DURANGO }],
+  ['Make', 'ＢＭＷ', { make: 'BMW' }],
   ['Stock', '12E3', { stockNumber: '12E3' }],
   [
     'VIN',

@@ -132,3 +132,12 @@ test('a header of unknown names is still a header', async () => {
     examples: ['Golf'],
   });
 });
+
+test('a row of units under the header applies to its columns', async () => {
+  const { rows } = await open(
+    'Stock,Model,Price,Odometer\n,,$,[km]\nA1,Fit,9500,7560',
+  );
+  expect(rows).toEqual([
+    { row: 3, reason: expect.stringContaining('is in kilometers') },
+  ]);
+});

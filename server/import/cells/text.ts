@@ -6,6 +6,7 @@ import { htmlText } from '../../intake/reader/htmlText';
 const NOTHING =
   /^(\(?null\)?|nil|nan|none|undefined|unknown|unspecified|not (specified|applicable)|n\/a|na|tbd|tba|\\n|#(n\/a|ref!|value!|name\?|num!|null!|div\/0!)|[-–—?.\s/$]+)$/i;
 const INVISIBLE = /[^\P{Cc}\n\t]|[\u200b\ufeff]/gu;
+const FULL_WIDTH = /[０-９Ａ-Ｚａ-ｚ]+/g;
 const PLAIN_ASCII = /^[ -~\n]*$/;
 /** `="00123"` and `'00123` are how a file asks Excel to keep text as it is. */
 const KEPT_AS_TEXT = /^="(.*)"$|^'(0\d*|[=+\-@].*)$/s;
@@ -19,6 +20,7 @@ export function cleanCell(cell: string): string {
       ? cell
       : toStorable(stripVTControlCharacters(cell))
           .replace(INVISIBLE, '')
+          .replace(FULL_WIDTH, letters => letters.normalize('NFKC'))
           .normalize()
   )
     .trim()

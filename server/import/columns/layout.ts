@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { isValidVin, normalizeVin } from '@lotlight/domain/vin';
 import { isKnownMake } from '../cells/names';
 import { cleanCell } from '../cells/text';
+import { currencyIn, distanceUnitIn } from '../cells/units';
 import type { Field } from '../fields';
 import type { Row } from '../file/table';
 import { findHeader } from './header';
@@ -46,11 +47,23 @@ function fieldsByContent(samples: string[][]): (Field | null)[] {
   return fields;
 }
 
+/** By column, if this is a row of units such as "CAD" and "km" under the header. */
+const unitsIn = (cells: string[]) =>
+  cells.some(cell => /\d/.test(cell))
+    ? []
+    : cells.map(
+        cell =>
+          !cell.trim().includes(' ') &&
+          (distanceUnitIn(cell) ?? currencyIn(cell)),
+      );
+
 const shown = (text: string) => text.slice(0, SHOWN_LENGTH).toWellFormed();
 
 export function layoutOf(allRows: Row[]): Layout {
   const header = findHeader(allRows);
-  const rows = header ? allRows.slice(allRows.indexOf(header) + 1) : allRows;
+  const below = header ? allRows.slice(allRows.indexOf(header) + 1) : allRows;
+  const units = header ? unitsIn(below[0]?.cells ?? []) : [];
+  const rows = units.some(Boolean) ? below.slice(1) : below;
   const sampled = rows.slice(0, SAMPLED_ROWS).map(row => row.cells);
   const width =
     header?.cells.length ?? Math.max(0, ...sampled.map(cells => cells.length));
@@ -61,12 +74,17 @@ export function layoutOf(allRows: Row[]): Layout {
     ? header.cells.map(heading => meaningOf(heading)?.field ?? null)
     : fieldsByContent(samples);
 
+  const headingOf = (index: number) => {
+    const name =
+      shown(cleanCell(header?.cells[index] ?? '')) || `Column ${index + 1}`;
+    return units[index] ? `${name} (${units[index]})` : name;
+  };
+
   return {
     header,
     rows,
     columns: samples.map((cells, index) => ({
-      heading:
-        shown(cleanCell(header?.cells[index] ?? '')) || `Column ${index + 1}`,
+      heading: headingOf(index),
       field: fields[index] ?? null,
       examples: [...new Set(cells)].slice(0, EXAMPLES).map(shown),
     })),

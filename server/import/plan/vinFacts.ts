@@ -1,4 +1,5 @@
 import { SPEC_KEYS, type Specs } from '@lotlight/domain/vehicle';
+import { possibleModelYears } from '@lotlight/domain/vin';
 import { settledSpecs, type VinSpecs } from '@lotlight/domain/vinSpecs';
 import { distinct, only } from '../../catalog/decoder/vocabulary';
 import { squash } from '../cells/names';
@@ -79,7 +80,14 @@ export function completeFromVin(values: RowValues, decoded: VinSpecs) {
       );
     }
   }
-  compare('year', values.year, decoded.year, equal);
+  // Year codes repeat, and only a model that the tables know settles the cycle.
+  const years =
+    models.length > 0 && decoded.year
+      ? [decoded.year]
+      : possibleModelYears(values.vin ?? '');
+  compare('year', values.year, years.join(' or '), year =>
+    years.includes(Number(year)),
+  );
   compare('make', values.make, decoded.make, shareAName);
   compare('model', values.model, models.join(' or '), written =>
     models.some(name =>
@@ -111,7 +119,7 @@ export function completeFromVin(values: RowValues, decoded: VinSpecs) {
     values: {
       ...values,
       model: modelName(values.model, models),
-      year: values.year ?? decoded.year ?? undefined,
+      year: values.year ?? only(years) ?? undefined,
       make: values.make ?? decoded.make ?? undefined,
       specs: { ...values.specs, ...specs },
     },

@@ -6,17 +6,20 @@ import { calmName, makeSpelling, splitTitle } from '../cells/names';
 import { oneLine, quoted } from '../cells/text';
 import type { RowReader } from './RowReader';
 
+const REFORMATTED = /^(\d+\.0|[1-9]\d{0,2}([,\u00a0\u202f]\d{3})+)$/;
+
 /** Undoes what a spreadsheet does to a code that it takes for a number. */
 function restoreCode(cell: string): Reading<string> {
-  const code = oneLine(cell.normalize('NFKC'));
+  const code = oneLine(cell);
   const [, fraction, exponent] = /^\d[.,](\d+)e\+?(\d\d?)$/i.exec(code) ?? [];
   if (fraction) {
     return fraction.length >= Number(exponent)
       ? { value: String(Number(code.replace(',', '.'))) }
       : { problem: `${quoted(cell)} has lost digits in a spreadsheet` };
   }
-  const isNumber = /^(\d+\.0|[1-9]\d{0,2}(,\d{3})+)$/.test(code);
-  return { value: isNumber ? code.replace(/\.0$|,/g, '') : code };
+  return {
+    value: REFORMATTED.test(cell) ? code.replace(/\.0$|[, ]/g, '') : code,
+  };
 }
 
 /** A cut number would name another car, so one that is too long is refused. */
@@ -44,7 +47,9 @@ function readVin(row: RowReader) {
   const isNumber = /[1-9]/.test(plain) && !/^(.)\1+$/.test(plain);
   const vin =
     isNumber &&
-    (isValidVin(plain) ? plain : /\W/.test(plain) && findVin(written));
+    (isValidVin(plain)
+      ? plain
+      : written.toUpperCase().split(/\W+/).find(isValidVin));
   if (vin) {
     const isOther = chassisNumber && findVin(chassisNumber) !== vin;
     return { vin, chassisNumber: isOther ? chassisNumber : undefined };

@@ -100,6 +100,9 @@ progress {
 .listing .figure {
   text-align: right;
 }
+.listing .figure + :not(.figure) {
+  padding-left: var(--space-section);
+}
 .listing td.figure {
   font: var(--type-mono);
 }
