@@ -1,6 +1,11 @@
 import { dialable, phoneKey, type Buyer } from './leadBuyer';
-import { searchWords, wordPieces } from './search';
-import { matchesTerms, searchTerms } from './vehicleSearch';
+import {
+  matchesTerms,
+  searchTerms,
+  searchTextOf,
+  searchWords,
+  wordPieces,
+} from './search';
 
 const WHOLE_PHONE = 10;
 const PHONE_IN_QUERY = /(?:^|\s)[+(]*\d[\d\s()./\u2010-\u2015-]*(?=\s|$)/g;
@@ -8,8 +13,10 @@ const PHONE_IN_QUERY = /(?:^|\s)[+(]*\d[\d\s()./\u2010-\u2015-]*(?=\s|$)/g;
 /** Laid out like a car's: a term starts a word, or is any part of the phone number. */
 export function leadSearchText({ buyerName, buyerPhone, buyerEmail }: Buyer) {
   const names = `${buyerName} ${buyerEmail ?? ''}`;
-  const words = new Set([...searchWords(names), ...wordPieces(names).flat()]);
-  return ` ${[...words].join(' ')}|${dialable(buyerPhone ?? '').replace('+', '')}`;
+  return searchTextOf(
+    [...searchWords(names), ...wordPieces(names).flat()],
+    [dialable(buyerPhone ?? '').replace('+', '')],
+  );
 }
 
 function asOneNumber(typed: string) {

@@ -1,3 +1,5 @@
+import { toStorable } from './fields';
+
 // Unicode does not split these into a plain letter and a mark.
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -28,3 +30,30 @@ export const wordPieces = (value: string): string[][] =>
 /** The words of a text, without case, accents or punctuation. */
 export const searchWords = (value: string) =>
   wordPieces(value).map(pieces => pieces.join(''));
+
+const NUMBERS_MARK = '|';
+
+// Far more than real names need, and little enough for an entry in a database index.
+const WORDS_LENGTH = 700;
+const NUMBERS_LENGTH = 120;
+
+const joined = (items: string[], length: number) =>
+  toStorable([...new Set(items)].filter(Boolean).join(' ').slice(0, length));
+
+/**
+ * What a search looks through: " word word|number number". A term must start a
+ * word, so that "tan" finds no Mustang, or be any part of a number.
+ */
+export const searchTextOf = (words: string[], numbers: string[]) =>
+  ` ${joined(words, WORDS_LENGTH)}${NUMBERS_MARK}${joined(numbers, NUMBERS_LENGTH)}`;
+
+/** What a query asks for; every term must match, in any order. */
+export const searchTerms = (query: string) => [...new Set(searchWords(query))];
+
+export function matchesTerms(searchText: string, terms: string[]): boolean {
+  const numbersFrom = searchText.indexOf(NUMBERS_MARK);
+  return terms.every(
+    term =>
+      searchText.includes(` ${term}`) || searchText.includes(term, numbersFrom),
+  );
+}

@@ -5,7 +5,7 @@ import type {
   VehicleSummary,
 } from './vehicle';
 import { ageBandDates } from './vehicleAge';
-import { matchesTerms, searchTerms } from './vehicleSearch';
+import { matchesTerms, searchTerms } from './search';
 
 const ARRIVAL = ['inStockOn', 'createdAt', 'id'] as const;
 const PRICE = ['priceCents', ...ARRIVAL] as const;

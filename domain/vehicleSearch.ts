@@ -1,11 +1,5 @@
-import { searchWords, wordPieces } from './search';
+import { searchTextOf, searchWords, wordPieces } from './search';
 import type { Vehicle } from './vehicle';
-
-/**
- * A search text is " word word|number number". A term must start a word, so that
- * "tan" finds no Mustang, or be any part of a VIN, chassis or stock number.
- */
-const NUMBERS_MARK = '|';
 
 export type Searchable = Pick<
   Vehicle,
@@ -33,20 +27,9 @@ export function vehicleSearchText(car: Searchable): string {
     wordPieces(`${car.model} ${badge}`).flat(),
     ...wordPieces(`${car.trim} ${car.exteriorColor} ${car.interiorColor}`),
   ];
-  const words = [...new Set(names.flatMap(tails))];
-  const numbers = [car.vin, car.chassisNumber, car.stockNumber]
-    .map(number => searchWords(number ?? '').join(''))
-    .filter(Boolean);
-  return ` ${words.join(' ')}${NUMBERS_MARK}${numbers.join(' ')}`;
-}
-
-/** What a query asks for; every term must match, in any order. */
-export const searchTerms = (query: string) => [...new Set(searchWords(query))];
-
-export function matchesTerms(searchText: string, terms: string[]): boolean {
-  const numbersFrom = searchText.indexOf(NUMBERS_MARK);
-  return terms.every(
-    term =>
-      searchText.includes(` ${term}`) || searchText.includes(term, numbersFrom),
+  const numbers = [car.vin, car.chassisNumber, car.stockNumber];
+  return searchTextOf(
+    names.flatMap(tails),
+    numbers.map(number => searchWords(number ?? '').join('')),
   );
 }

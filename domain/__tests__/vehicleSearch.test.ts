@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { matchesTerms, searchTerms } from '../vehicleSearch';
+import { matchesTerms, searchTerms } from '../search';
 import { makeCar } from './car';
 
 const finds = (query, fields) =>

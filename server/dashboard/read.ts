@@ -4,6 +4,19 @@ import type { Member } from '../auth/identify';
 import type { Read } from '../db/reader';
 import { dashboardQuery } from './query';
 
+function boundsOf(period: Period, today: string, timeZone: string) {
+  const firstDay = shiftDay(today, 1 - PERIOD_DAYS[period]);
+  return {
+    firstDay,
+    today,
+    from: dayStart(firstDay, timeZone),
+    until: dayStart(shiftDay(today, 1), timeZone),
+  };
+}
+
+// Finding where days start is most of a request's work here, and holds until midnight.
+const latestBounds = new Map<string, ReturnType<typeof boundsOf>>();
+
 /** The figures for the period that ends with `today`, as JSON. */
 export async function readDashboard(
   read: Read,
@@ -11,17 +24,15 @@ export async function readDashboard(
   period: Period,
   today: string,
 ) {
-  const firstDay = shiftDay(today, 1 - PERIOD_DAYS[period]);
+  const key = `${period} ${timeZone}`;
+  const latest = latestBounds.get(key);
+  const bounds =
+    latest?.today === today ? latest : boundsOf(period, today, timeZone);
+  latestBounds.set(key, bounds);
   const [dashboard] = await read(
     dashboardQuery(
       { withLeads: permissions.workLeads },
-      {
-        dealershipId,
-        firstDay,
-        today,
-        from: dayStart(firstDay, timeZone),
-        until: dayStart(shiftDay(today, 1), timeZone),
-      },
+      { dealershipId, ...bounds },
     ),
   );
   return dashboard!.json;

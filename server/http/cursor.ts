@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalidField } from '@lotlight/domain/errors';
 
 /** A page as PostgreSQL wrote it: its items' JSON, and where the next one starts. */
@@ -11,6 +11,9 @@ export function pageJson({ items, position }: PageRow) {
   const cursor = position && `"${Buffer.from(position).toString('base64url')}"`;
   return `{"items":[${items ?? ''}],"nextCursor":${cursor}}`;
 }
+
+/** A timestamp in a position. */
+export const instantSchema = z.iso.datetime({ precision: 3 }).regex(/^[12]/);
 
 /** The JSON `position` that an earlier page gave out. */
 export function readCursor<T>(schema: z.ZodType<T>, cursor: string): T {

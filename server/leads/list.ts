@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { todayIn } from '@lotlight/domain/calendar';
 import { idSchema } from '@lotlight/domain/fields';
@@ -11,13 +11,29 @@ import {
 import { leadSearchTerms } from '@lotlight/domain/leadSearch';
 import type { Member } from '../auth/identify';
 import { isoText } from '../db/json';
+import {
+  all,
+  merged,
+  oneMoreThan,
+  onlyTested,
+  pageFrom,
+  type Sql,
+} from '../db/pages';
 import { preparedByShape, type Param } from '../db/prepared';
 import type { Read } from '../db/reader';
-import { pageJson, readCursor, type PageRow } from '../http/cursor';
-import { indexQuery } from '../vehicles/searchIndex';
+import {
+  firstMatches,
+  matchesSearch,
+  searchParams,
+  type SearchParams,
+} from '../db/search';
+import {
+  instantSchema,
+  pageJson,
+  readCursor,
+  type PageRow,
+} from '../http/cursor';
 import { LEAD_SUMMARY, WITH_CAR } from './json';
-
-type Sql = RawBuilder<unknown>;
 
 type Shape = Partial<
   Record<
@@ -26,25 +42,18 @@ type Shape = Partial<
   >
 >;
 
-interface Params {
+interface Params extends SearchParams {
   dealershipId: string;
   userId: string;
   vehicleId?: string;
   today?: string;
   status?: string;
   limit?: number;
-  terms?: string[];
-  indexQuery?: string;
   inquiredAt?: string;
   id?: string;
 }
 
-/** A search tries this many leads per wanted row, in order, before it turns to its index. */
-const TRIES_PER_ROW = 12;
 const LATEST_FIRST = sql`inquired_at desc, id desc`;
-
-const all = (...conditions: (Sql | false | undefined)[]) =>
-  sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
 
 function conditionsOf(shape: Shape, param: Param<Params>) {
   const isOurs = sql`dealership_id = ${param('dealershipId')}`;
@@ -62,54 +71,44 @@ function conditionsOf(shape: Shape, param: Param<Params>) {
       shape.continuing &&
         sql`(inquired_at, id) < (${param('inquiredAt')}, ${param('id')})`,
     ),
-    matches:
-      shape.searching &&
-      sql`not exists (
-        select from unnest(${param('terms')}::text[]) term
-        where strpos(search_text, ' ' || term) = 0 and search_text not like '%|%' || term || '%')`,
   };
 }
 
 function pageLeads(shape: Shape, param: Param<Params>, wanted: Sql) {
-  const { narrow, listed, matches } = conditionsOf(shape, param);
-  const latest = (from: Sql, where: Sql, count = wanted) =>
-    sql`(select * from ${from} leads where ${where} order by ${LATEST_FIRST} limit ${count})`;
-  // "is true" keeps the planner from reading the whole dealership through another index.
-  const among = (few: Sql) =>
-    latest(sql`leads`, sql`${few} and (${all(listed, matches)}) is true`);
-  const inOrder = (count: Sql) => {
-    const tabs = LEAD_STATUSES.map(status =>
-      latest(sql`leads`, sql`${listed} and status = ${sql.lit(status)}`, count),
+  const { narrow, listed } = conditionsOf(shape, param);
+  const columns = sql`inquired_at, id`;
+  const latestOf = (ranges: Sql[]) =>
+    merged(
+      ranges.map(range => sql`select ${columns} from leads where ${range}`),
+      LATEST_FIRST,
+      wanted,
     );
-    return shape.byStatus
-      ? latest(sql`leads`, listed, count)
-      : latest(sql`(${sql.join(tabs, sql` union all `)})`, all(), count);
-  };
-
-  if (narrow || !matches) {
-    return narrow ? among(narrow) : inOrder(wanted);
+  if (narrow) {
+    const matches = shape.searching && matchesSearch(param);
+    return latestOf([all(narrow, onlyTested(all(listed, matches)))]);
   }
-  // Common terms fill a page from the latest leads; for others the index finds few.
-  const isFull = sql`(select count(*) from nearby) = ${wanted}`;
-  return sql`(
-    with nearby as materialized
-      ${latest(inOrder(sql`${wanted} * ${sql.lit(TRIES_PER_ROW)}`), matches)}
-    select * from nearby where ${isFull}
-    union all
-    ${among(sql`not ${isFull} and search_keys(dealership_id, search_text) @@ ${param('indexQuery')}::tsquery`)})`;
+  const ranges = shape.byStatus
+    ? [listed]
+    : LEAD_STATUSES.map(status =>
+        all(listed, sql`status = ${sql.lit(status)}`),
+      );
+  const size = sql`select sum(count) from lead_counts where dealership_id = ${param('dealershipId')}`;
+  return shape.searching
+    ? firstMatches(
+        { table: 'leads', columns, ranges, order: LATEST_FIRST, wanted, size },
+        param,
+      )
+    : latestOf(ranges);
 }
 
 const listQuery = preparedByShape<Shape, Params, PageRow>((shape, param) => {
-  const wanted = sql`(${param('limit')}::integer + 1)`;
-  return sql`
-    select string_agg(${LEAD_SUMMARY}::text, ',' order by place) filter (where place < ${wanted}) as items,
-      case when count(*) = ${wanted} then min(
-        json_build_array(${sql.raw(isoText('inquired_at'))}, lead.id)::text
-      ) filter (where place = ${wanted} - 1) end as position
-    from (
-      select *, row_number() over (order by ${LATEST_FIRST} rows unbounded preceding) as place
-      from ${pageLeads(shape, param, wanted)} page
-    ) lead ${WITH_CAR}`;
+  const wanted = oneMoreThan(param('limit'));
+  return pageFrom(pageLeads(shape, param, wanted), {
+    order: LATEST_FIRST,
+    wanted,
+    item: sql`(select ${LEAD_SUMMARY} from leads lead ${WITH_CAR} where lead.id = listed.id)`,
+    position: sql`json_build_array(${sql.raw(isoText('inquired_at'))}, id)`,
+  });
 });
 
 const countsQuery = preparedByShape<Shape, Params, LeadCounts>(
@@ -120,7 +119,7 @@ const countsQuery = preparedByShape<Shape, Params, LeadCounts>(
         sql`coalesce(sum(${sql.raw(narrow ? '1' : 'count')}) filter (where status = ${sql.lit(status)}), 0) as ${sql.id(status)}`,
     );
     return narrow
-      ? sql`select ${sql.join(counts)} from leads where ${narrow} and (${listed}) is true`
+      ? sql`select ${sql.join(counts)} from leads where ${narrow} and ${onlyTested(listed)}`
       : sql`select ${sql.join(counts)} from lead_counts where ${listed}`;
   },
 );
@@ -144,10 +143,7 @@ function filtered(
   };
 }
 
-const positionSchema = z.tuple([
-  z.iso.datetime({ precision: 3 }).regex(/^[12]/),
-  idSchema,
-]);
+const positionSchema = z.tuple([instantSchema, idSchema]);
 
 /** A page of leads, as JSON. */
 export async function listLeads(read: Read, member: Member, query: LeadQuery) {
@@ -169,8 +165,7 @@ export async function listLeads(read: Read, member: Member, query: LeadQuery) {
         limit,
         inquiredAt,
         id,
-        terms,
-        indexQuery: indexQuery(member.dealershipId, terms),
+        ...searchParams(member.dealershipId, terms),
       },
     ),
   );

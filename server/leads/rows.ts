@@ -6,7 +6,7 @@ import { leadSearchTerms, leadSearchText } from '@lotlight/domain/leadSearch';
 import type { Db } from '../db/connect';
 import type { Tables } from '../db/schema';
 import { announce } from '../live/announce';
-import { indexQuery } from '../vehicles/searchIndex';
+import { indexQuery } from '../db/searchIndex';
 import type { LeadRow, LeadTables } from './tables';
 
 export const NOW = sql<string>`now()`;

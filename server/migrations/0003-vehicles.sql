@@ -35,13 +35,16 @@ create table vehicles (
 create unique index vehicles_vin on vehicles (dealership_id, vin) where removed_at is null;
 -- Not unique: dealers reuse the numbers of sold cars, and their files repeat them.
 create index vehicles_stock_number on vehicles (dealership_id, upper(stock_number));
-create index vehicles_by_arrival on vehicles (dealership_id, shelf, in_stock_on, created_at, id);
-create index vehicles_by_price on vehicles (dealership_id, shelf, price_cents, in_stock_on, created_at, id);
-create index vehicles_by_mileage on vehicles (dealership_id, shelf, mileage, in_stock_on, created_at, id);
+create index vehicles_by_arrival on vehicles (dealership_id, shelf, in_stock_on, created_at, id)
+  include (search_text);
+create index vehicles_by_price on vehicles (dealership_id, shelf, price_cents, in_stock_on, created_at, id)
+  include (search_text);
+create index vehicles_by_mileage on vehicles (dealership_id, shelf, mileage, in_stock_on, created_at, id)
+  include (search_text);
 
 -- The first three and four letters of each word, and three characters from each position of each
 -- number. Every key starts with the dealership, so that a search never reads another lot's entries.
--- server/vehicles/searchIndex.ts asks for these keys.
+-- server/db/searchIndex.ts asks for these keys.
 create function search_keys(dealership uuid, search_text text) returns tsvector
 language plpgsql immutable strict parallel safe cost 1000 as $$
 declare
@@ -116,7 +119,7 @@ create trigger record_move after update on vehicles for each row
   when ((old.in_stock_on, old.price_cents, old.mileage) <> (new.in_stock_on, new.price_cents, new.mileage))
   execute function record_move();
 
--- Running totals, written with the cars themselves, so that counts and the dashboard cost the same
+-- Running totals, written with the rows themselves, so that counts and the dashboard cost the same
 -- for any size of lot. A total is the sum of its rows: a writer that finds them all locked adds
 -- one more, and so never waits for an import.
 create table lot_totals (
@@ -163,47 +166,47 @@ begin
   end loop;
 end $$;
 
-create function total_vehicles() returns trigger language plpgsql set jit = off as $$
+-- For any table that has a shares_of.
+create function total_rows() returns trigger language plpgsql set jit = off as $$
 declare
-  shares lot_share[] := '{}';
+  summing constant text := 'select array(
+    select (s.dealership_id, s.measure, s.day, %1$s * count(*), %1$s * sum(s.cents))::lot_share
+    from %2$I written join dealerships d on d.id = written.dealership_id,
+      shares_of(written::%3$I, d.time_zone) s
+    group by s.dealership_id, s.measure, s.day)';
+  added lot_share[];
+  taken lot_share[];
 begin
   if tg_op <> 'DELETE' then
     -- Holds the time zone still; see retotal_days.
     perform from dealerships where id in (select dealership_id from new_rows) for key share;
-    shares := array(
-      select (s.dealership_id, s.measure, s.day, count(*), sum(s.cents))::lot_share
-      from new_rows car join dealerships d on d.id = car.dealership_id, shares_of(car, d.time_zone) s
-      group by s.dealership_id, s.measure, s.day);
+    execute format(summing, 1, 'new_rows', tg_table_name) into added;
   end if;
   if tg_op <> 'INSERT' then
-    shares := shares || array(
-      select (s.dealership_id, s.measure, s.day, -count(*), -sum(s.cents))::lot_share
-      from old_rows car join dealerships d on d.id = car.dealership_id, shares_of(car, d.time_zone) s
-      group by s.dealership_id, s.measure, s.day);
+    execute format(summing, -1, 'old_rows', tg_table_name) into taken;
   end if;
-  perform add_to_totals(shares);
+  perform add_to_totals(added || taken);
   return null;
 end $$;
 
 create trigger total_inserted after insert on vehicles
-  referencing new table as new_rows execute function total_vehicles();
+  referencing new table as new_rows execute function total_rows();
 create trigger total_updated after update on vehicles
-  referencing old table as old_rows new table as new_rows execute function total_vehicles();
+  referencing old table as old_rows new table as new_rows execute function total_rows();
 create trigger total_deleted after delete on vehicles
-  referencing old table as old_rows execute function total_vehicles();
+  referencing old table as old_rows execute function total_rows();
 
 -- Another time zone puts arrivals and sales on other days.
-create function retotal_days() returns trigger language plpgsql as $$
+create function retotal_days() returns trigger language plpgsql set jit = off as $$
 begin
   perform from dealerships where id = new.id for update;
-  delete from lot_totals where dealership_id = new.id;
-  insert into lot_totals (dealership_id, measure, day, count, cents)
-  select new.id, s.measure, s.day, count(*), sum(s.cents)
-  from vehicles car, shares_of(car, new.time_zone) s
-  where car.dealership_id = new.id
-  group by s.day, s.measure;
+  execute format('select add_to_totals(array(
+    select (s.dealership_id, s.measure, s.day, sum(sign), sum(sign * s.cents))::lot_share
+    from %I saved, (values (-1, $2), (1, $3)) zones (sign, name), shares_of(saved, zones.name) s
+    where saved.dealership_id = $1 group by s.dealership_id, s.measure, s.day))', tg_argv[0])
+  using new.id, old.time_zone, new.time_zone;
   return new;
 end $$;
 
-create trigger retotal_days before update on dealerships for each row
-  when (old.time_zone <> new.time_zone) execute function retotal_days();
+create trigger retotal_vehicles before update on dealerships for each row
+  when (old.time_zone <> new.time_zone) execute function retotal_days('vehicles');

@@ -23,16 +23,16 @@ create table leads (
   updated_at timestamptz(3) not null default now(),
   foreign key (dealership_id, vehicle_id) references vehicles (dealership_id, id)
 );
-create index leads_by_status on leads (dealership_id, status, inquired_at, id);
+create index leads_by_status on leads (dealership_id, status, inquired_at, id) include (search_text);
 create index leads_by_assignee on leads (dealership_id, assignee_id, status, inquired_at, id)
   where assignee_id is not null;
 create index leads_by_vehicle on leads (vehicle_id) where vehicle_id is not null;
-create index leads_to_follow_up on leads (dealership_id, follow_up_on) include (status, assignee_id)
-  where follow_up_on is not null;
+create index leads_to_follow_up on leads (dealership_id, follow_up_on)
+  include (status, assignee_id, inquired_at, id) where follow_up_on is not null;
 create index leads_search on leads using gin (search_keys(dealership_id, search_text))
   with (gin_pending_list_limit = 128);
-create index leads_by_arrival on leads (dealership_id, created_at) include (first_response_at);
-create index leads_waiting on leads (dealership_id) where waiting_since is not null;
+create index leads_answered on leads (dealership_id, created_at) include (first_response_at)
+  where first_response_at is not null;
 
 create table lead_activities (
   id uuid primary key default gen_random_uuid(),
@@ -89,6 +89,25 @@ create trigger count_updated after update on leads
   referencing old table as old_rows new table as new_rows execute function count_leads();
 create trigger count_deleted after delete on leads
   referencing old table as old_rows execute function count_leads();
+
+-- What one lead adds to the dashboard's totals.
+create function shares_of(lead leads, zone text) returns setof lot_share language sql stable as $$
+  select lead.dealership_id, measure, day, 1::bigint, 0::bigint
+  from (values
+    ('leads', (lead.created_at at time zone zone)::date, true),
+    ('waiting', 'infinity', lead.waiting_since is not null)
+  ) as share (measure, day, applies)
+  where applies
+$$;
+
+create trigger total_inserted after insert on leads
+  referencing new table as new_rows execute function total_rows();
+create trigger total_updated after update on leads
+  referencing old table as old_rows new table as new_rows execute function total_rows();
+create trigger total_deleted after delete on leads
+  referencing old table as old_rows execute function total_rows();
+create trigger retotal_leads before update on dealerships for each row
+  when (old.time_zone <> new.time_zone) execute function retotal_days('leads');
 
 create table intake_keys (
   dealership_id uuid primary key references dealerships,

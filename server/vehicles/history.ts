@@ -3,24 +3,25 @@ import { z } from 'zod';
 import { notFound } from '@lotlight/domain/errors';
 import type { VehicleEvent } from '@lotlight/domain/vehicle';
 import { isoText, jsonObject } from '../db/json';
+import { oneMoreThan, pageFrom } from '../db/pages';
 import { prepared } from '../db/prepared';
 import type { Read } from '../db/reader';
 import { pageJson, readCursor, type PageRow } from '../http/cursor';
 
 const EVENT = jsonObject<VehicleEvent>({
-  id: 'e.id::text',
-  type: 'e.type',
-  fromStatus: 'e.from_status',
-  toStatus: 'e.to_status',
-  fromValue: 'e.from_value',
-  toValue: 'e.to_value',
-  soldPriceCents: 'e.sold_price_cents',
-  soldAt: isoText('e.sold_at'),
-  fields: 'e.fields',
-  imported: 'e.imported',
-  userId: 'e.user_id',
-  userName: '(select display_name from users where id = e.user_id)',
-  at: isoText('e.at'),
+  id: 'listed.id::text',
+  type: 'listed.type',
+  fromStatus: 'listed.from_status',
+  toStatus: 'listed.to_status',
+  fromValue: 'listed.from_value',
+  toValue: 'listed.to_value',
+  soldPriceCents: 'listed.sold_price_cents',
+  soldAt: isoText('listed.sold_at'),
+  fields: 'listed.fields',
+  imported: 'listed.imported',
+  userId: 'listed.user_id',
+  userName: '(select display_name from users where id = listed.user_id)',
+  at: isoText('listed.at'),
 });
 
 const positionSchema = z.int();
@@ -29,17 +30,14 @@ const historyQuery = prepared<
   { dealershipId: string; id: string; before: number; limit: number },
   PageRow
 >(param => {
-  const limit = sql`${param('limit')}::integer`;
+  const order = sql`id desc`;
+  const wanted = oneMoreThan(param('limit'));
+  const events = sql`
+    select * from vehicle_events where vehicle_id = car.id and id < ${param('before')}
+    order by ${order} limit ${wanted}`;
   return sql`
-    select page.* from vehicles car, lateral (
-      select string_agg(${EVENT}::text, ',') filter (where place <= ${limit}) as items,
-        case when count(*) > ${limit} then min(id) filter (where place = ${limit})::text end as position
-      from (
-        select *, row_number() over (order by id desc) as place from vehicle_events
-        where vehicle_id = car.id and id < ${param('before')}
-        order by id desc limit ${limit} + 1
-      ) e
-    ) page
+    select page.* from vehicles car,
+      lateral (${pageFrom(events, { order, wanted, item: EVENT, position: sql`id` })}) page
     where car.dealership_id = ${param('dealershipId')} and car.id = ${param('id')}`;
 });
 

@@ -10,13 +10,13 @@ import {
 } from '@lotlight/domain/vehicle';
 import { invalidField } from '@lotlight/domain/errors';
 import { ageBandDates } from '@lotlight/domain/vehicleAge';
-import { searchTerms } from '@lotlight/domain/vehicleSearch';
+import { searchTerms } from '@lotlight/domain/search';
 import type { Member } from '../auth/identify';
 import type { Db } from '../db/connect';
 import type { Read } from '../db/reader';
-import { pageJson, readCursor } from '../http/cursor';
+import { searchParams } from '../db/search';
+import { instantSchema, pageJson, readCursor } from '../http/cursor';
 import { listQuery } from './listQuery';
-import { indexQuery } from './searchIndex';
 import type { Shelf } from './tables';
 
 const UNSOLD: Shelf[] = ['available', 'pending'];
@@ -42,34 +42,30 @@ const positionSchema = z.tuple([
     .regex(/^\d{1,15}:\d{1,15}:(\d{1,15}(,\d{1,15})*)?$/)
     .refine(isSnapshot),
   idSchema,
-  z.iso.datetime({ precision: 3 }).regex(/^[12]/),
+  instantSchema,
   daySchema,
-  z.int32(),
-  z.int32(),
+  z.int32(), // the price or mileage, when sorted by one
 ]);
 
 function positionOf({ cursor, sort }: VehicleQuery) {
   if (!cursor) {
     return undefined;
   }
-  const [sortedBy, snapshot, id, createdAt, inStockOn, priceCents, mileage] =
-    readCursor(positionSchema, cursor);
+  const [sortedBy, snapshot, id, createdAt, inStockOn, amount] = readCursor(
+    positionSchema,
+    cursor,
+  );
   if (sortedBy !== sort) {
     throw invalidField('cursor', 'This cursor belongs to another sort order');
   }
-  return { snapshot, id, createdAt, inStockOn, priceCents, mileage };
-}
-
-function searchOf(dealershipId: string, query = '') {
-  const terms = searchTerms(query);
-  return terms.length === 0
-    ? undefined
-    : {
-        terms,
-        anywhere: terms.map(term => `%${term}%`),
-        startingWords: terms.map(term => `% ${term}%`),
-        indexQuery: indexQuery(dealershipId, terms),
-      };
+  return {
+    snapshot,
+    id,
+    createdAt,
+    inStockOn,
+    priceCents: amount,
+    mileage: amount,
+  };
 }
 
 /** A page of the lot, as JSON. */
@@ -83,7 +79,8 @@ export async function listVehicles(
     shelf => !age || UNSOLD.includes(shelf),
   );
   const position = positionOf(query);
-  const search = searchOf(dealershipId, query.q);
+  const terms = query.q ? searchTerms(query.q) : [];
+  const search = terms.length > 0 && searchParams(dealershipId, terms);
   const dates = age && ageBandDates(age, todayIn(timeZone));
   const shape = {
     sort,

@@ -1,13 +1,15 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { VehicleSort } from '@lotlight/domain/vehicle';
 import { SORT_ORDERS, type SortKey } from '@lotlight/domain/vehicleList';
 import { isoText } from '../db/json';
+import { all, merged, oneMoreThan, pageFrom } from '../db/pages';
 import { preparedByShape, type Param } from '../db/prepared';
+import { firstMatches, matchesSearch, type SearchParams } from '../db/search';
 import type { PageRow } from '../http/cursor';
 import { vehicleSummaryJson } from './json';
 import type { Shelf } from './tables';
 
-export interface ListShape {
+interface Shape {
   sort: VehicleSort;
   shelves: Shelf[];
   byAge: boolean;
@@ -15,102 +17,64 @@ export interface ListShape {
   continuing: boolean;
 }
 
-export interface ListParams extends Partial<Record<SortKey, string | number>> {
+interface Params
+  extends SearchParams, Partial<Record<SortKey, string | number>> {
   dealershipId: string;
   limit: number;
   /** The in-stock dates of an age band. */
   first?: string;
   last?: string;
-  terms?: string[];
-  anywhere?: string[];
-  startingWords?: string[];
-  indexQuery?: string;
   /** Which changes the list's first page saw. */
   snapshot?: string;
 }
 
-/** A search tries this many cars per wanted row, in order, before it turns to its index. */
-const TRIES_PER_ROW = 12;
-
-type Sql = RawBuilder<unknown>;
-
-const all = (...conditions: (Sql | false)[]) =>
-  sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `);
-
-const PLACE = sql`id, created_at, in_stock_on, price_cents, mileage`;
-
-function clauses(shape: ListShape, param: Param<ListParams>) {
+function clauses(shape: Shape, param: Param<Params>) {
   const { keys, descending } = SORT_ORDERS[shape.sort];
-  const columns = keys.map(key => sql.ref(key));
+  const columns = sql.join(keys.map(key => sql.ref(key)));
   const direction = sql.raw(descending ? 'desc' : 'asc');
   return {
-    order: sql.join(columns.map(column => sql`${column} ${direction}`)),
-    wanted: sql`(${param('limit')}::integer + 1)`,
+    columns,
+    order: sql.join(keys.map(key => sql`${sql.ref(key)} ${direction}`)),
+    wanted: oneMoreThan(param('limit')),
     isOurs: sql`dealership_id = ${param('dealershipId')}`,
-    isOnShelves: sql`shelf in (${sql.join(shape.shelves.map(sql.lit))})`,
+    shelves: sql.join(shape.shelves.map(sql.lit)),
     isInRange: all(
       shape.byAge &&
         sql`in_stock_on between ${param('first')} and ${param('last')}`,
       shape.continuing &&
-        sql`(${sql.join(columns)}) ${sql.raw(descending ? '<' : '>')} (${sql.join(keys.map(param))})`,
+        sql`(${columns}) ${sql.raw(descending ? '<' : '>')} (${sql.join(keys.map(param))})`,
     ),
-    hasNotMoved: shape.continuing && sql`id not in (select id from moved)`,
-    // The last test is domain's `matchesTerms`; the two before it settle most cars sooner.
-    matches:
-      shape.searching &&
-      sql`search_text like all (${param('anywhere')}) and (
-        search_text like all (${param('startingWords')}) or not exists (
-          select from unnest(${param('terms')}::text[]) term
-          where strpos(search_text, ' ' || term) = 0 and search_text not like '%|%' || term || '%'))`,
   };
 }
 
-/** The next cars in order that have kept their place, as their rows' addresses. */
-function settledCars(shape: ListShape, param: Param<ListParams>) {
-  const {
+/** The next cars in order, of those that have kept their place. */
+function settledCars(shape: Shape, param: Param<Params>) {
+  const { columns, order, wanted, isOurs, shelves, isInRange } = clauses(
+    shape,
+    param,
+  );
+  const hasNotMoved = shape.continuing && sql`id not in (select id from moved)`;
+  const ranges = shape.shelves.map(shelf =>
+    all(isOurs, sql`shelf = ${sql.lit(shelf)}`, isInRange, hasNotMoved),
+  );
+  if (shape.searching) {
+    const size = sql`
+      select sum(count) from lot_totals where ${isOurs} and day = 'infinity' and measure in (${shelves})`;
+    return firstMatches(
+      { table: 'vehicles', columns, ranges, order, wanted, size },
+      param,
+    );
+  }
+  return merged(
+    ranges.map(range => sql`select ${columns} from vehicles where ${range}`),
     order,
     wanted,
-    isOurs,
-    isOnShelves,
-    isInRange,
-    hasNotMoved,
-    matches,
-  } = clauses(shape, param);
-  const inOrder = (count: Sql) => sql`
-    select * from (${sql.join(
-      shape.shelves.map(
-        shelf => sql`(
-          select ctid as address, ${PLACE}, search_text from vehicles
-          where ${all(isOurs, sql`shelf = ${sql.lit(shelf)}`, isInRange, hasNotMoved)}
-          order by ${order} limit ${count})`,
-      ),
-      sql` union all `,
-    )}) shelves order by ${order} limit ${count}`;
-  if (!matches) {
-    return sql`select address, ${PLACE} from (${inOrder(wanted)}) cars`;
-  }
-  // Common terms fill a page at once. For the others the index has few cars to sort;
-  // "is true" keeps the planner from reading the whole lot through another one.
-  return sql`
-    with nearby as materialized (
-      select address, ${PLACE} from (${inOrder(sql`${wanted} * ${sql.lit(TRIES_PER_ROW)}`)}) cars
-      where ${matches} order by ${order} limit ${wanted})
-    select * from nearby where (select count(*) from nearby) = ${wanted}
-    union all (
-      select ctid, ${PLACE} from vehicles
-      where (select count(*) from nearby) < ${wanted}
-        and search_keys(dealership_id, search_text) @@ ${param('indexQuery')}::tsquery
-        and (${all(isOurs, isOnShelves, isInRange, hasNotMoved, matches)}) is true
-      order by ${order} limit ${wanted})`;
+  );
 }
 
 /** Later pages list a car that has moved since the first one where it stood then. */
-function pageCars(shape: ListShape, param: Param<ListParams>) {
-  const settled = settledCars(shape, param);
-  if (!shape.continuing) {
-    return settled;
-  }
-  const { order, wanted, isOurs, isOnShelves, isInRange, matches } = clauses(
+function laterCars(shape: Shape, param: Param<Params>) {
+  const { columns, order, wanted, isOurs, shelves, isInRange } = clauses(
     shape,
     param,
   );
@@ -123,32 +87,35 @@ function pageCars(shape: ListShape, param: Param<ListParams>) {
         and transaction_id >= pg_snapshot_xmin(${snapshot})
         and transaction_id < pg_snapshot_xmax(pg_current_snapshot())
       order by vehicle_id, move.id)
-    (${settled})
+    select * from (${settledCars(shape, param)}) settled
     union all
-    select address, ${PLACE} from moved, lateral (
-      select ctid as address, created_at, shelf, search_text from vehicles where id = moved.id limit 1
+    select ${columns} from moved, lateral (
+      select created_at, shelf, search_text from vehicles where id = moved.id limit 1
     ) car
-    where ${all(isOnShelves, isInRange, matches)}
+    where ${all(sql`shelf in (${shelves})`, isInRange, shape.searching && matchesSearch(param))}
     order by ${order} limit ${wanted}`;
 }
 
-export const listQuery = preparedByShape<ListShape, ListParams, PageRow>(
+export const listQuery = preparedByShape<Shape, Params, PageRow>(
   (shape, param) => {
-    const { order, wanted } = clauses(shape, param);
     const snapshot = shape.continuing
       ? param('snapshot')
       : sql`pg_current_snapshot()`;
-    return sql`
-      select string_agg(
-          (select ${vehicleSummaryJson('car')}::text from vehicles car where ctid = address), ','
-        ) filter (where place < ${wanted}) as items,
-        case when count(*) = ${wanted} then min(json_build_array(
-          ${sql.lit(shape.sort)}, ${snapshot}::pg_snapshot,
-          id, ${sql.raw(isoText('created_at'))}, in_stock_on, price_cents, mileage
-        )::text) filter (where place = ${wanted} - 1) end as position
-      from (
-        select *, row_number() over (order by ${order} rows unbounded preceding) as place
-        from (${pageCars(shape, param)}) cars
-      ) page`;
+    const amount = SORT_ORDERS[shape.sort].keys.find(
+      key => key === 'priceCents' || key === 'mileage',
+    );
+    const position = [
+      sql`${sql.lit(shape.sort)}, ${snapshot}::pg_snapshot`,
+      sql.raw(`id, ${isoText('created_at')}, in_stock_on`),
+      amount ? sql.ref(amount) : sql`0`,
+    ];
+    return pageFrom(
+      (shape.continuing ? laterCars : settledCars)(shape, param),
+      {
+        ...clauses(shape, param),
+        item: sql`(select ${vehicleSummaryJson('car')} from vehicles car where id = listed.id)`,
+        position: sql`json_build_array(${sql.join(position)})`,
+      },
+    );
   },
 );

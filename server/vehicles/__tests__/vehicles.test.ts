@@ -59,6 +59,21 @@ test('every field can be corrected, and search follows', async () => {
   expect(await listAll(owner, { q: 'honda' })).toEqual([]);
 });
 
+test('names that swell when folded for search still fit the indexes', async () => {
+  const swelling = Array.from({ length: 120 }, (_, index) =>
+    String.fromCharCode(0x3300 + ((index * 37) % 250)),
+  ).join('');
+  const number = swelling.slice(0, 40);
+  const car = await owner.addVehicle({
+    make: swelling,
+    model: swelling.slice(1),
+    trim: swelling.slice(2),
+    stockNumber: number,
+    chassisNumber: number,
+  });
+  expect(idsOf(await listAll(owner, { q: swelling[0] }))).toEqual([car.id]);
+});
+
 test('history tells who changed what, and keeps an unwound sale', async () => {
   const car = await owner.addVehicle();
   const path = `/vehicles/${car.id}`;
