@@ -29,28 +29,25 @@ const trySpend = (db: Db, key: string, rate: Rate) =>
     error => (error instanceof RateRefusal ? false : Promise.reject(error)),
   );
 
-async function isUsedUp(db: Db, key: string, rate: Rate) {
+async function countOf(db: Db, key: string) {
   const window = await db
     .selectFrom('rateWindows')
     .select('count')
     .where('key', '=', digest(key))
     .where('endsAt', '>', NOW)
     .executeTakeFirst();
-  return (window?.count ?? 0) >= rate.count;
+  return window?.count ?? 0;
 }
+
+const PACE = RATES.signInsPerNetworkOnceWary;
+const pause = () => sleep(PACE.seconds * 1000);
 
 /** Paces a network that has guessed widely. False if others took the next slot too. */
 async function awaitSlot(db: Db, network: string) {
-  const pace = RATES.signInsPerNetworkOnceWary;
-  const takeSlot = () => trySpend(db, `pace ${network}`, pace);
-  if (
-    !(await isUsedUp(db, network, RATES.wrongPasswordsPerNetwork)) ||
-    (await takeSlot())
-  ) {
-    return true;
-  }
-  await sleep(pace.seconds * 1000);
-  return takeSlot();
+  const takeSlot = () => trySpend(db, `pace ${network}`, PACE);
+  const isWary =
+    (await countOf(db, network)) >= RATES.wrongPasswordsPerNetwork.count;
+  return !isWary || (await takeSlot()) || pause().then(takeSlot);
 }
 
 const pairOf = ({ email, ip }: Claimant) =>
@@ -92,31 +89,34 @@ export async function limitGuesses<T>(
 ): Promise<T | undefined> {
   const account = `password account ${claimant.email}`;
   const network = `password network ${networkOf(claimant.ip)}`;
-  const allowance = (await isUsedUp(
-    db,
-    account,
-    RATES.wrongPasswordsPerAccount,
-  ))
-    ? RATES.wrongPasswordsOnceWary
-    : RATES.wrongPasswords;
+  const allowance =
+    (await countOf(db, account)) >= RATES.wrongPasswordsPerAccount.count
+      ? RATES.wrongPasswordsOnceWary
+      : RATES.wrongPasswords;
   const hasSlot = await awaitSlot(db, network);
-  const mayPass = hasSlot || (await isKnown(db, claimant));
+  // Holding every refusal alike hides which accounts are known on this network.
+  const refusalIsDue = hasSlot ? undefined : pause();
+  const isBlocked = (await countOf(db, pairOf(claimant))) > allowance.count;
+  const isHeard = !isBlocked && (hasSlot || (await isKnown(db, claimant)));
 
-  const proof = await inTurn(async () => {
+  async function attempt() {
     // Counted first and forgiven after, so that parallel guesses gain nothing.
     await spendRate(db, pairOf(claimant), allowance);
-    const result = await check();
-    if (result === undefined || !mayPass) {
-      return undefined;
+    const result = isHeard ? await check() : undefined;
+    if (result !== undefined) {
+      await trustClaimant(db, claimant);
     }
-    await trustClaimant(db, claimant);
     return result;
-  });
+  }
+  // A flood that will be refused anyway takes no place in the queue.
+  const proof = await (isHeard ? inTurn(attempt) : attempt());
+
   if (proof === undefined) {
     await trySpend(db, account, RATES.wrongPasswordsPerAccount);
     await trySpend(db, network, RATES.wrongPasswordsPerNetwork);
-    if (!hasSlot) {
-      throw new RateRefusal(RATES.signInsPerNetworkOnceWary.seconds);
+    if (isBlocked || !hasSlot) {
+      await refusalIsDue;
+      throw new RateRefusal(PACE.seconds);
     }
   }
   return proof;

@@ -46,6 +46,17 @@ describe('a forgotten password', () => {
     expect(server.logLines.join()).not.toContain(code);
   });
 
+  test('lifts the block that wrong guesses at it caused', async () => {
+    const user = await server.addUser();
+    const password = newSecret();
+    await Promise.all(
+      Array.from({ length: 10 }, () => logInStatus(user.email, password)),
+    );
+    expect(await logInStatus(user.email, password)).toBe(429);
+    await reset(user, await codeFor(user), password);
+    expect(await logInStatus(user.email, password)).toBe(200);
+  });
+
   test('takes a code once, even when it is sent several times at once', async () => {
     const user = await server.addUser();
     const code = await codeFor(user);

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { RATES } from '@lotlight/domain/limits';
+import { LIMITS, RATES } from '@lotlight/domain/limits';
 import { createClient } from '../../../test/support/client';
 import { spawnServer } from '../../../test/support/processes';
 import { serverForTests } from '../../../test/support/testServer';
 import { networkOf } from '../network';
+import { inTurn } from '../throttle';
 
 jest.setTimeout(180_000);
 
@@ -89,6 +90,25 @@ test("guessing at many accounts from a shop's address is paced, and its staff st
   expect(guesses.filter(status => status === 429).length).toBeGreaterThan(15);
   expect(staff).toEqual(times(5, 200));
   expect(await statusOf(newcomer, shop)).toBe(200);
+});
+
+test('blocked guesses take no place in the queue for hashing, which is bounded', async () => {
+  const guess = () => statusOf({ email: 'flooded@example.com' }, '192.0.2.5');
+  await atOnce(11, guess);
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  const turns = [inTurn(() => held)];
+  try {
+    expect(await guess()).toBe(429);
+
+    turns.push(...times(LIMITS.waitingSignIns).map(() => inTurn(() => held)));
+    expect(await statusOf({ email: 'late@example.com' }, '192.0.2.6')).toBe(
+      429,
+    );
+  } finally {
+    release();
+    await Promise.all(turns);
+  }
 });
 
 test('instances share the count, and one that trusts no proxy ignores its header', async () => {
