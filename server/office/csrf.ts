@@ -20,6 +20,7 @@ export const staleForm = () =>
 export const csrfTokenOf = (reply: FastifyReply) =>
   (reply.csrfToken ??= reply.generateCsrf());
 
+/** A form carries the token in its `_csrf` field, and an upload in a `csrf-token` header. */
 export async function refuseForgedPosts(
   app: FastifyInstance,
   settings: Settings,
@@ -38,10 +39,6 @@ export async function refuseForgedPosts(
     if (site && site !== 'same-origin') {
       return done(staleForm());
     }
-    // An upload's fields are not read yet, so there the browser's word is enough.
-    const isUpload = request.headers['content-type']?.startsWith(
-      'multipart/form-data',
-    );
-    return site && isUpload ? done() : app.csrfProtection(request, reply, done);
+    return app.csrfProtection(request, reply, done);
   });
 }
