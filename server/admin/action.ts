@@ -9,6 +9,9 @@ export interface Outcome {
   text: string;
 }
 
+export const printOutcome = (command: Command, { json, text }: Outcome) =>
+  console.log(command.optsWithGlobals().json ? JSON.stringify(json) : text);
+
 /** Wraps a command's work for `.action()`; read its input from `command.opts()` and `command.args`. */
 export const adminAction = (
   work: (context: Context, command: Command) => Promise<Outcome>,
@@ -19,8 +22,7 @@ export const adminAction = (
       createLog('error', process.stderr),
     );
     try {
-      const { json, text } = await work(context, this);
-      console.log(this.optsWithGlobals().json ? JSON.stringify(json) : text);
+      printOutcome(this, await work(context, this));
     } finally {
       await context.close();
     }

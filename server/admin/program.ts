@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { createBackupCommand, restoreBackupCommand } from '../backup/commands';
 import { loadEpaCommand } from '../catalog/commands';
 import { addDealershipCommand } from '../dealerships/commands';
 import { exportCommand } from '../export/commands';
@@ -20,6 +21,11 @@ const GROUPS: [name: string, description: string, commands: Command[]][] = [
   ],
   ['vehicles', 'Import and export a lot', [importCommand, exportCommand]],
   ['catalog', 'Extend the VIN tables', [loadEpaCommand]],
+  [
+    'backup',
+    'Back up and restore everything',
+    [createBackupCommand, restoreBackupCommand],
+  ],
 ];
 
 export const program = new Command('admin')

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { invalidField, Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import type { FastifyRequest } from 'fastify';
@@ -28,11 +29,16 @@ export async function receiveFile(
       limits: { fileSize: limitBytes, files: 1, fields: 10, fieldSize: 1_000 },
       throwFileSizeLimit: false,
     });
-    const bytes = await part?.toBuffer();
-    if (part?.fieldname !== field || !bytes) {
+    if (part?.fieldname !== field) {
+      part?.file.resume();
       throw missing();
     }
-    if (part.file.truncated) {
+    // Refused at the limit, since the rest of the file may never end.
+    const bytes = await Promise.race([
+      part.toBuffer(),
+      once(part.file, 'limit').then(() => null),
+    ]);
+    if (!bytes || part.file.truncated) {
       throw tooLarge();
     }
     return { name: part.filename ?? '', bytes };

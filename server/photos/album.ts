@@ -2,6 +2,7 @@ import { invalidField, notFound, Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import { photoPath } from '@lotlight/domain/photo';
 import { sql } from 'kysely';
+import { isBackingUp } from '../backup/lock';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 import { createOnce, type RetryKey } from '../http/idempotency';
@@ -112,5 +113,8 @@ export async function deletePhoto(
     .execute(trx =>
       changeAlbum(trx, car, photoIds => photoIds.filter(id => id !== photoId)),
     );
-  await removePhotoFiles(context, car, photoId);
+  // A running backup may need the files, which are then left to the sweep.
+  if (!(await isBackingUp(context.db))) {
+    await removePhotoFiles(context, car, photoId);
+  }
 }

@@ -15,6 +15,12 @@ const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code;
 
 export const isMissing = (error: unknown) => codeOf(error) === 'ENOENT';
 
+export function ignoreMissing(error: unknown): undefined {
+  if (!isMissing(error)) {
+    throw error;
+  }
+}
+
 export const folderOf = ({ settings }: Context, car: CarKey) =>
   path.resolve(settings.PHOTO_DIR, car.dealershipId, car.vehicleId);
 

@@ -1,17 +1,13 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { Refusal } from '@lotlight/domain/errors';
+import { isBackingUp } from '../backup/lock';
 import type { Context } from '../context';
 import type { Job } from '../jobs/queue';
-import { folderOf, isMissing, photoIdOf } from './files';
+import { folderOf, ignoreMissing, photoIdOf } from './files';
 
 /** Far longer than an upload takes from writing its files to committing. */
 const GRACE_MS = 60 * 60 * 1000;
-
-function ignoreMissing(error: unknown): undefined {
-  if (!isMissing(error)) {
-    throw error;
-  }
-}
 
 const namesIn = async (folder: string) =>
   (await readdir(folder).catch(ignoreMissing)) ?? [];
@@ -48,6 +44,9 @@ export async function sweepPhotos(context: Context, graceMs = GRACE_MS) {
       .select(['id', 'photoIds'])
       .where('dealershipId', '=', dealershipId)
       .execute();
+    if (await isBackingUp(db)) {
+      throw new Refusal('unavailable', 'The sweep waits for a backup');
+    }
     for (const { id, photoIds } of cars.filter(car => folders.has(car.id))) {
       await sweepFolder(path.join(lotFolder, id), photoIds, before);
     }

@@ -5,13 +5,24 @@ import { freePort, LOOPBACK } from '../../dev/listen';
 import { serverPath } from '../../server/paths';
 import { eventually } from './eventually';
 
-const runSource = (entry, args, environment) =>
-  spawn(process.execPath, ['--import', 'tsx', serverPath(entry), ...args], {
-    env: { PATH: process.env.PATH, ...environment },
-  });
+const SOURCES = { server: 'main.ts', admin: 'admin/main.ts' };
 
-export async function runAdmin(environment, args, input = '') {
-  const child = runSource('admin/main.ts', args, environment);
+const runSource = (program, args, environment) =>
+  spawn(
+    process.execPath,
+    ['--import', 'tsx', serverPath(SOURCES[program]), ...args],
+    {
+      env: { PATH: process.env.PATH, ...environment },
+    },
+  );
+
+export async function runAdmin(
+  environment,
+  args,
+  input = '',
+  launch = runSource,
+) {
+  const child = launch('admin', args, environment);
   child.stdin.end(input);
   const [stdout, stderr, [code]] = await Promise.all([
     text(child.stdout),
@@ -22,10 +33,10 @@ export async function runAdmin(environment, args, input = '') {
 }
 
 /** The server as its own process, once it is healthy. */
-export async function spawnServer(environment) {
+export async function spawnServer(environment, launch = runSource) {
   const port = environment.PORT ?? String(await freePort());
   const url = `http://${LOOPBACK}:${port}`;
-  const child = runSource('main.ts', [], { ...environment, PORT: port });
+  const child = launch('server', [], { ...environment, PORT: port });
   const exited = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {

@@ -69,10 +69,10 @@ export async function startTestServer(overrides = {}, createDatabase?) {
 }
 
 /** One server for a test file. */
-export function serverForTests(overrides = {}) {
+export function serverForTests(overrides = {}, createDatabase?) {
   const server = {};
   beforeAll(async () => {
-    Object.assign(server, await startTestServer(overrides));
+    Object.assign(server, await startTestServer(overrides, createDatabase));
   });
   afterAll(() => server.close?.());
   return server;
