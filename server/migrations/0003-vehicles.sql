@@ -42,8 +42,8 @@ create index vehicles_by_price on vehicles (dealership_id, shelf, price_cents, i
 create index vehicles_by_mileage on vehicles (dealership_id, shelf, mileage, in_stock_on, created_at, id)
   include (search_text);
 
--- The first three and four letters of each word, and three characters from each position of each
--- number. Every key starts with the dealership, so that a search never reads another lot's entries.
+-- Four characters from every fourth position of each word, and from every position of each number.
+-- Each key starts with the dealership, so that a search never reads another lot's entries.
 -- server/db/searchIndex.ts asks for these keys.
 create function search_keys(dealership uuid, search_text text) returns tsvector
 language plpgsql immutable strict parallel safe cost 1000 as $$
@@ -53,12 +53,13 @@ declare
   token text;
 begin
   foreach token in array string_to_array(ltrim(split_part(search_text, '|', 1)), ' ') loop
-    keys := array_append(keys, lot || left(token, 3));
-    keys := array_append(keys, lot || left(token, 4));
+    for start in 1..greatest(1, length(token) - 3) by 4 loop
+      keys := array_append(keys, lot || substr(token, start, 4));
+    end loop;
   end loop;
   foreach token in array string_to_array(split_part(search_text, '|', 2), ' ') loop
     for start in 1..length(token) loop
-      keys := array_append(keys, lot || substr(token, start, 3));
+      keys := array_append(keys, lot || substr(token, start, 4));
     end loop;
   end loop;
   return array_to_tsvector(keys);
