@@ -1,8 +1,8 @@
 import { wmiOf } from '@lotlight/domain/vin';
 import type { VinSpecs } from '@lotlight/domain/vinSpecs';
 import type { Db } from '../db/connect';
-import { makeKey } from './decoder/builds';
 import { identify, yearsToConsult } from './decoder/identify';
+import { makeKey } from './decoder/namesakes';
 import { toOption, variantsOf } from './decoder/options';
 import { withSiblings } from './decoder/siblings';
 import { distinct, only } from './decoder/vocabulary';

@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { makeKey, type Build } from './decoder/builds';
+import type { Build } from './decoder/builds';
+import { makeKey } from './decoder/namesakes';
 import {
   FOUR_DRIVEN,
   translate,

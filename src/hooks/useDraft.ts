@@ -4,27 +4,20 @@ import { confirm } from '../stores/dialog';
 import { keepDraft, loadDraft } from '../stores/drafts';
 import type { VehicleDraft } from '../types/draft';
 import {
+  draftFor,
   EMPTY_DRAFT,
+  inUnit,
   isBlank,
   joinKnown,
-  lookUpOnDevice,
-  settledValues,
 } from '../utils/draft';
 import { useDraftPhotos } from './useDraftPhotos';
+import { useMembership } from './useMembership';
 import { usePhotoOwner } from './useUnsentAlbum';
-
-function draftFor(vin: string): VehicleDraft {
-  const source = lookUpOnDevice(vin);
-  return {
-    step: 0,
-    source,
-    values: { ...EMPTY_DRAFT.values, ...settledValues(source) },
-  };
-}
 
 /** The draft that the wizard starts from: the kept one, or one for `scannedVin`. */
 export function useDraft(scannedVin?: string) {
   const owner = usePhotoOwner();
+  const { distanceUnit } = useMembership().dealership;
   const photos = useDraftPhotos();
   const [opened, setOpened] = useState<{
     start: VehicleDraft;
@@ -46,7 +39,7 @@ export function useDraft(scannedVin?: string) {
       setOpened({ start: vin ? draftFor(vin) : EMPTY_DRAFT, resumed: false });
       return;
     }
-    setOpened({ start: kept, resumed: true });
+    setOpened({ start: inUnit(kept, distanceUnit), resumed: true });
     const { year, make, model } = kept.values;
     const question = {
       ...wizardText.discard,
@@ -67,7 +60,10 @@ export function useDraft(scannedVin?: string) {
       ...opened,
       attempt,
       keep: (draft: VehicleDraft) =>
-        keepDraft(owner, isBlank(draft.values) ? undefined : draft),
+        keepDraft(
+          owner,
+          isBlank(draft.values) ? undefined : { ...draft, distanceUnit },
+        ),
       discard: async () => {
         if (await confirm({ ...wizardText.discard, destructive: true })) {
           restart(EMPTY_DRAFT);

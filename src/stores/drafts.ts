@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { VehicleDraft } from '../types/draft';
+import type { KeptDraft } from '../types/draft';
 
 /** One draft per owner: a user at a dealership. */
 const drafts = createStore(
-  persist<Partial<Record<string, VehicleDraft>>>(() => ({}), {
+  persist<Partial<Record<string, KeptDraft>>>(() => ({}), {
     name: 'vehicleDrafts',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
@@ -21,5 +21,5 @@ export async function loadDraft(owner: string) {
 }
 
 /** Without a draft, deletes the owner's. */
-export const keepDraft = (owner: string, draft?: VehicleDraft) =>
+export const keepDraft = (owner: string, draft?: KeptDraft) =>
   drafts.setState({ [owner]: draft });

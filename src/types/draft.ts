@@ -1,3 +1,4 @@
+import type { DistanceUnit } from '@lotlight/domain/account';
 import type { VinSpecs } from '@lotlight/domain/vinSpecs';
 import type { VehicleFormValues } from '../utils/vehicleForm';
 
@@ -15,4 +16,9 @@ export interface VehicleDraft {
   step: number;
   source: IdentitySource;
   values: VehicleFormValues;
+}
+
+export interface KeptDraft extends VehicleDraft {
+  /** What its mileage was typed in. */
+  distanceUnit: DistanceUnit;
 }

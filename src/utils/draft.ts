@@ -1,3 +1,4 @@
+import type { DistanceUnit } from '@lotlight/domain/account';
 import { SPEC_KEYS } from '@lotlight/domain/vehicle';
 import { modelYear } from '@lotlight/domain/vin';
 import {
@@ -8,12 +9,13 @@ import {
 } from '@lotlight/domain/vinSpecs';
 import { makesForVin } from '@lotlight/domain/wmi';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { VehicleDraft, VinLookup } from '../types/draft';
+import type { KeptDraft, VehicleDraft, VinLookup } from '../types/draft';
 import {
   EMPTY_VEHICLE_FORM,
   specsToForm,
   type VehicleFormValues,
 } from './vehicleForm';
+import { stepHolding } from './wizardSteps';
 
 export const EMPTY_DRAFT: VehicleDraft = {
   step: 0,
@@ -51,6 +53,25 @@ export const settledValues = (lookup: VinLookup) => ({
   trim: agreed(lookup.options.map(({ trim }) => trim)),
   specs: specsToForm(settledSpecs(lookup)),
 });
+
+export function draftFor(vin: string): VehicleDraft {
+  const source = lookUpOnDevice(vin);
+  return {
+    step: 0,
+    source,
+    values: { ...EMPTY_DRAFT.values, ...settledValues(source) },
+  };
+}
+
+/** If the dealership has changed its unit, the mileage is asked for again. */
+export const inUnit = (kept: KeptDraft, unit: DistanceUnit): VehicleDraft =>
+  kept.distanceUnit === unit
+    ? kept
+    : {
+        ...kept,
+        step: Math.min(kept.step, stepHolding('mileage')),
+        values: { ...kept.values, mileage: '' },
+      };
 
 /** Suggestions only where the VIN leaves a question, so that those stand out. */
 export function specChoices(lookup: VinLookup, trim: string): SpecChoices {

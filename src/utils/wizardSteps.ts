@@ -26,3 +26,6 @@ const STEPS: WizardStep[] = [
 
 export const wizardSteps = (withPhotos: boolean) =>
   STEPS.filter(({ name }) => withPhotos || name !== 'photos');
+
+export const stepHolding = (field: keyof VehicleFormValues) =>
+  STEPS.findIndex(({ fields }) => fields.includes(field));

@@ -59,7 +59,7 @@ test('scanning another car asks before it replaces the draft', async ({
   await openTab(page, 'Inventory');
   await button(page, 'Scan a VIN').click();
   await scanVin(page, '5N1AL0MM9EC526377');
-  await button(page.getByRole('dialog'), 'Add vehicle').click();
+  await button(page, 'Add this vehicle').click();
   await expect(
     page.getByText(/finished adding the 2019 Dodge Durango/),
   ).toBeVisible();

@@ -126,3 +126,24 @@ test('a VIN already in inventory leads to its car', async ({ page }) => {
   await button(page, 'View vehicle').click();
   await expect(page.getByText('Came in last week.')).toBeVisible();
 });
+
+test('double taps advance one step and save one car', async ({ page }) => {
+  await button(page, 'Enter manually').click();
+  await field(page, 'Year').fill('1967');
+  await field(page, 'Make').fill('Ford');
+  await field(page, 'Model').fill('Mustang');
+  await expectAccessible(page);
+  await enterDetails(page);
+
+  // With the clock stopped, both taps are one gesture however slow the machine.
+  await button(page, 'Next').click({ trial: true });
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, 'Next').dblclick({ delay: 50 });
+  await page.clock.resume();
+  await expect(page.getByText('Step 5 of 6')).toBeVisible();
+
+  await advanceTo(page, 'Add photos');
+  await button(page, 'Save vehicle').dblclick();
+  await expect(button(page, 'Edit')).toBeVisible();
+  expect((await owner.get('/vehicles')).body.items).toHaveLength(1);
+});

@@ -51,7 +51,11 @@ describe("the EPA's file", () => {
       transmission: ['4-Speed Automatic', '5-Speed Manual'],
     });
     const [infiniti] = await optionsOf('5N1AL0MM9EC526377');
-    expect(infiniti.specs).toMatchObject({ transmission: 'CVT', drive: null });
+    expect(infiniti.specs).toMatchObject({
+      engine: '3.5L V6',
+      transmission: 'CVT',
+      drive: null,
+    });
     expect(infiniti.choices).toEqual({ drive: ['FWD', 'AWD'] });
   });
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { modelsOf } from '../decoder/models';
+import { namesakesOf } from '../decoder/namesakes';
 import { keyMatches, matchPatterns } from '../decoder/patterns';
 import { trimsOf } from '../decoder/trims';
 import { DURANGO } from './vins';
@@ -73,3 +74,30 @@ it.each([
   );
   expect(trims.map(({ name }) => name)).toEqual(names);
 });
+
+it.each([
+  ['F-150', '', ['F150 Pickup']],
+  ['Yukon XL', '', ['Yukon 1500']],
+  ['X3', 'M40i', ['X3 M40i']],
+  ['Cherokee', '', ['Cherokee']],
+  ['Grand Am', '', []],
+  ['Ioniq 5', '', []],
+])(
+  "finds the %s %s under the EPA's names, and no other car",
+  (name, trim, found) => {
+    const lineup = [
+      ['F150 Pickup', 'F150'],
+      ['Yukon 1500', 'Yukon'],
+      ['X3 M40i', 'X3'],
+      ['X3 sDrive30i', 'X3'],
+      ['X4 M40i', 'X4'],
+      ['Cherokee'],
+      ['Grand Cherokee'],
+      ['Ioniq 6'],
+    ].map(([model, baseModel = model]) => ({ model, baseModel }));
+    const car = { make: 'Any', name, filedName: name };
+    expect(
+      namesakesOf(lineup, car, trim, () => true).map(({ model }) => model),
+    ).toEqual(found);
+  },
+);

@@ -1,5 +1,6 @@
 import { doorsNamedIn, type Clues } from './clues';
 import type { Model } from './models';
+import { namesakesOf } from './namesakes';
 import { distinct, preferring, type Drive, type Fuel } from './vocabulary';
 
 /** One engine, transmission and drive in which the EPA tested a model. */
@@ -24,45 +25,6 @@ export function across<T>(
 ) {
   const values = builds.map(read).filter(value => value != null);
   return values.length === builds.length ? distinct(values) : [];
-}
-
-const wordsOf = (name: string) => name.toLowerCase().match(/[a-z]+|\d+/g) ?? [];
-
-const spelled = (name: string) => wordsOf(name.replace('&', 'and')).join('');
-
-/** The EPA listed Ram's trucks under Dodge for two more years. */
-export const makeKey = (make: string) =>
-  make === 'Ram' ? 'dodge' : (wordsOf(make)[0] ?? '');
-
-/** Whether whole words of `text` spell `name`: "F150 Pickup" has "F-150". */
-function mentions(text: string, name: string): boolean {
-  const wanted = spelled(name);
-  const words = wordsOf(text);
-  return words.some((_, start) => {
-    let run = '';
-    for (
-      let at = start;
-      at < words.length && run.length < wanted.length;
-      at++
-    ) {
-      run += words[at];
-    }
-    return run === wanted;
-  });
-}
-
-/** The names under which the EPA may list a trim, the most exact first. */
-function namesFor({ make, name, filedName }: Model, trim: string): string[] {
-  const designation = /^[A-Z]{0,3} ?\d{2,3}[a-z]?\b/i.exec(trim)?.[0];
-  const family = filedName.replace(make, '').replace('-Class', '').trim();
-  return [
-    designation &&
-      (/^\d/.test(designation) ? family + designation : designation),
-    filedName,
-    name,
-    family.split(' ')[0],
-    /^[A-Z]{2}(?=\d$)/.exec(name)?.[0],
-  ].filter((candidate): candidate is string => Boolean(candidate));
 }
 
 /** Makers round 2,953 cc to 2.9 litres or to 3.0. */
@@ -121,23 +83,11 @@ export function possibleBuilds(
   clues: Clues,
 ): Build[] {
   // The EPA tests few heavy trucks, and their light namesakes are no guide.
-  const heavy = /[2-5]500|HD$/.exec(model.name)?.[0];
-  const fitting = builds.filter(
-    build =>
-      engineFits(build, clues) && (!heavy || build.model.includes(heavy)),
+  const heavy = /[2-5]500|HD$|Chassis/.exec(model.name)?.[0];
+  const fits = (build: Build) =>
+    engineFits(build, clues) && (!heavy || build.model.includes(heavy));
+  return PREFERENCES.reduce(
+    (left, prefers) => preferring(left, build => prefers(build, clues)),
+    namesakesOf(builds, model, trim, fits),
   );
-  for (const name of namesFor(model, trim)) {
-    const isFamily = (build: Build) =>
-      spelled(build.baseModel) === spelled(name);
-    const named = fitting.filter(
-      build => isFamily(build) || mentions(build.model, name),
-    );
-    if (named.length > 0) {
-      return PREFERENCES.reduce(
-        (left, prefers) => preferring(left, build => prefers(build, clues)),
-        preferring(named, isFamily),
-      );
-    }
-  }
-  return [];
 }

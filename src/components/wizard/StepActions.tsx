@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { commonText } from '../../constants/text/common';
 import { vinText, wizardText } from '../../constants/text/wizard';
 import { space } from '../../constants/theme';
+import { useJustShown } from '../../hooks/useJustShown';
 import { useOnline } from '../../hooks/useOnline';
 import type { WizardState } from '../../hooks/useWizard';
 import { Button, type ButtonProps } from '../Button';
@@ -12,6 +13,8 @@ export function StepActions({ wizard }: { wizard: WizardState }) {
   const { source, lookup, duplicateId, decode, enterManually } =
     wizard.identification;
   const online = useOnline();
+  // A double tap on Next must not skip a step, or land on Save.
+  const justShown = useJustShown();
   const isLast = wizard.index === wizard.count - 1;
 
   const back = wizard.index > 0 && {
@@ -42,7 +45,7 @@ export function StepActions({ wizard }: { wizard: WizardState }) {
       {isLast && !online && (
         <Notice tone="amber" message={wizardText.offline} />
       )}
-      <View style={styles.row}>
+      <View style={[styles.row, justShown && styles.inert]}>
         {aside && (
           <Button variant="secondary" style={styles.aside} {...aside} />
         )}
@@ -54,6 +57,7 @@ export function StepActions({ wizard }: { wizard: WizardState }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.row },
+  inert: { pointerEvents: 'none' },
   aside: { flexGrow: 1 },
   main: { flexGrow: 4 },
 });

@@ -1,7 +1,7 @@
 export const stepText = {
   vin: {
     title: 'Identify the vehicle',
-    lead: 'The VIN fills in most of the listing for you.',
+    lead: 'Start with its VIN, or enter it manually.',
   },
   specs: {
     title: 'Check the specs',
@@ -56,14 +56,14 @@ export const vinText = {
   scan: 'Scan VIN',
   scanHint:
     'The barcode is on the driver’s door frame or under the windshield.',
-  placeholder: 'Or type its 17 characters',
+  placeholder: 'Or type it here',
   decode: 'Decode',
   manual: 'Enter manually',
   useVin: 'Use a VIN instead',
   valid: 'Valid VIN',
   unknownVehicle: 'Unknown vehicle',
   options: 'Model and trim',
-  noTrim: 'This VIN doesn’t tell the trim. Add it if you know it.',
+  noTrim: 'Not in this VIN. Add it if you know it.',
   correct: 'Edit year, make, model or trim',
   unknownMake:
     'We don’t know this manufacturer. Pick the make and enter the model.',

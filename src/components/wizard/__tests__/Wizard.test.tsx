@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setNetwork } from '../../../../test/app/renderApp';
+import { updateDealership } from '../../../stores/dealerships';
 import {
   decode,
   DURANGO,
@@ -60,10 +61,10 @@ it('stays on a step until its fields are valid, and renders no other field meanw
   await next(4);
   expect(screen.getByText('Enter the mileage')).toBeOnTheScreen();
 
-  const { onChangeText } = screen.getByLabelText('Price').props;
+  const { props } = screen.getByLabelText('Price');
   await type('Mileage', '4');
   expect(screen.queryByText('Enter the mileage')).toBeNull();
-  expect(screen.getByLabelText('Price').props.onChangeText).toBe(onChangeText);
+  expect(screen.getByLabelText('Price').props).toBe(props);
 });
 
 it('takes a number that is not a VIN as the chassis number', async () => {
@@ -122,4 +123,15 @@ it('returns to the step of a field that the server refuses', async () => {
   expect(
     screen.getByRole('alert', { name: /stock number/i }),
   ).toBeOnTheScreen();
+});
+
+it("asks for a draft's mileage again after a change of unit", async () => {
+  const { member } = await openWizard();
+  await decode();
+  await reachDescription();
+  await press('Close');
+  act(() => updateDealership({ ...member.dealership, distanceUnit: 'km' }));
+  await press('New vehicle');
+  expect(await screen.findByLabelText('Mileage')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue(/19,500/);
 });

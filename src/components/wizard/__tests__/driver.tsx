@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { renderApp } from '../../../../test/app/renderApp';
 import { createFakeApi } from '../../../../test/fakeApi';
 import { UNKNOWN_SPECS } from '@lotlight/domain/vehicle';
@@ -14,6 +15,14 @@ const option = (trim, engine) => ({
 
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
+  // A step's buttons ignore touches for a moment after it appears.
+  for (let view = control; view; view = view.parent) {
+    if (StyleSheet.flatten(view.props.style)?.pointerEvents === 'none') {
+      await waitFor(() =>
+        expect(view).not.toHaveStyle({ pointerEvents: 'none' }),
+      );
+    }
+  }
   await act(async () => fireEvent.press(control));
 }
 
