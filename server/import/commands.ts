@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import { parseOrRefuse, Refusal } from '@lotlight/domain/errors';
 import { idSchema } from '@lotlight/domain/fields';
 import { LIMITS } from '@lotlight/domain/limits';
@@ -53,11 +52,8 @@ export const importCommand = new Command('import')
         ...choices
       } = parseOrRefuse(optionsSchema, command.opts());
       const dealership = await getDealership(db, id);
-      // One byte past the limit is enough to have the file refused.
-      const bytes = await buffer(
-        createReadStream(command.args.join(), { end: LIMITS.importBytes }),
-      );
-      const file = await openFor(db, dealership, bytes, { choices });
+      const source = () => createReadStream(command.args.join());
+      const file = await openFor(db, dealership, source, { choices });
       if (file.obstacle) {
         throw new Refusal(
           'invalid',

@@ -1,15 +1,16 @@
 import type { Dealership } from '@lotlight/domain/account';
 import { clockIn, todayIn } from '@lotlight/domain/calendar';
 import { sql } from 'kysely';
-import { decodeVins } from '../catalog/decodeVins';
 import type { Db } from '../db/connect';
 import { logAccess } from '../dealerships/accessLog';
 import { announce } from '../live/announce';
 import type { Choices } from './fields';
-import { mapInTurns } from './pace';
+import type { FileSource } from './file/readSheets';
+import { inBatches } from './pace';
 import { createDater } from './plan/addition';
 import { addBatch, updateBatch, type Pass } from './plan/batches';
 import { matchRows } from './plan/matcher';
+import { lookUpVins } from './plan/vinFacts';
 import { recallChoices, rememberChoices } from './remembered';
 import { emptyReport, type Report } from './report';
 import type { CarRow } from './rows/readCar';
@@ -22,16 +23,16 @@ export interface Importer {
   onProgress?(fraction: number): void;
 }
 
-const BATCH = 100;
+const BATCH = 50;
 
 /** Opens a file, by default with what the dealership chose for its layout before. */
 export const openFor = (
   db: Db,
   dealership: Dealership,
-  bytes: Buffer,
+  source: FileSource,
   { choices, recalls = true }: { choices?: Choices; recalls?: boolean } = {},
 ) =>
-  openStockFile(bytes, {
+  openStockFile(source, {
     lot: dealership,
     today: todayIn(dealership.timeZone),
     choices,
@@ -68,16 +69,21 @@ async function runPass(
     .filter(row => !row.vehicleId)
     .sort((a, b) => lacksNumber(a) - lacksNumber(b));
   // Lotlight's own export comes back as it was, gaps included.
-  const vins = file.verbatim ? [] : fresh.flatMap(row => row.values.vin ?? []);
-  const decoded = await decodeVins(db, vins);
+  const vinFacts = await lookUpVins(
+    db,
+    file.verbatim ? [] : fresh.map(row => row.values),
+  );
 
-  for (let start = 0; start < known.length; start += BATCH) {
-    importer.onProgress?.(start / rows.length);
-    await updateBatch(pass, known.slice(start, start + BATCH));
+  let rowsDone = 0;
+  const advance = ({ length }: CarRow[]) =>
+    importer.onProgress?.((rowsDone += length) / rows.length);
+  for (const batch of inBatches(known, BATCH)) {
+    await updateBatch(pass, batch);
+    advance(batch);
   }
-  for (let start = 0; start < fresh.length; start += BATCH) {
-    importer.onProgress?.((known.length + start) / rows.length);
-    await addBatch(pass, fresh.slice(start, start + BATCH), decoded);
+  for (const batch of inBatches(fresh, BATCH)) {
+    await addBatch(pass, batch, vinFacts);
+    advance(batch);
   }
   report.skipped.sort((a, b) => a.row - b.row);
   report.notes.sort((a, b) => a.row - b.row);

@@ -50,7 +50,7 @@ async function work(
   }
   const dealership = await getDealership(db, upload.dealershipId);
   const importer = { dealership, userId: upload.userId, onProgress };
-  const file = await openFor(db, dealership, await loadPieces(db, turn.id), {
+  const file = await openFor(db, dealership, () => loadPieces(db, turn.id), {
     choices: upload.choices,
     // From the first preview on, the upload's own choices are the whole truth.
     recalls: !upload.outcome,

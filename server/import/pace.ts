@@ -18,3 +18,9 @@ export async function mapInTurns<T, R>(
   }
   return results;
 }
+
+export function* inBatches<T>(items: T[], size: number) {
+  for (let start = 0; start < items.length; start += size) {
+    yield items.slice(start, start + size);
+  }
+}

@@ -1,7 +1,7 @@
 import type { Db } from '../db/connect';
 
 /** Small enough for the driver to handle one without holding up other requests. */
-const PIECE_BYTES = 256 * 1024;
+const PIECE_BYTES = 96 * 1024;
 
 export async function savePieces(trx: Db, importId: string, file: Buffer) {
   for (let start = 0; start < file.length; start += PIECE_BYTES) {
@@ -13,19 +13,17 @@ export async function savePieces(trx: Db, importId: string, file: Buffer) {
   }
 }
 
-export async function loadPieces(db: Db, importId: string) {
-  const pieces: Buffer[] = [];
-  for (;;) {
-    const piece = await db
-      .selectFrom('importPieces')
+export async function* loadPieces(db: Db, importId: string) {
+  const pieces = db.selectFrom('importPieces').where('importId', '=', importId);
+  for (const { start } of await pieces
+    .select('start')
+    .orderBy('start')
+    .execute()) {
+    const { bytes } = await pieces
       .select('bytes')
-      .where('importId', '=', importId)
-      .where('start', '=', pieces.length * PIECE_BYTES)
-      .executeTakeFirst();
-    if (!piece) {
-      return Buffer.concat(pieces);
-    }
-    pieces.push(piece.bytes);
+      .where('start', '=', start)
+      .executeTakeFirstOrThrow();
+    yield bytes;
   }
 }
 

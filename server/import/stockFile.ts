@@ -5,7 +5,7 @@ import { cleanCell, quoted } from './cells/text';
 import { knownHeader } from './columns/header';
 import { layoutOf, type Column, type Layout } from './columns/layout';
 import type { Choices, Field } from './fields';
-import { readSheets } from './file/readSheets';
+import { readSheets, type FileSource } from './file/readSheets';
 import { tooLarge, type Row } from './file/table';
 import { mapInTurns } from './pace';
 import { habitsOf } from './rows/habits';
@@ -35,8 +35,8 @@ interface Reader {
 }
 
 /** The first sheet that lists cars, and a warning for each further one. */
-async function readLayout(bytes: Buffer, { encoding }: Choices) {
-  const sheets = (await readSheets(bytes, encoding)).filter(
+async function readLayout(source: FileSource, { encoding }: Choices) {
+  const sheets = (await readSheets(source, encoding)).filter(
     sheet => sheet.rows.length > 0,
   );
   const lists = sheets.filter(
@@ -81,13 +81,13 @@ function missingColumns({ header, columns, rows }: Layout) {
 
 /** Reads a dealer system's export as far as knowing what its rows say. */
 export async function openStockFile(
-  bytes: Buffer,
+  source: FileSource,
   { lot, today, choices: given = {}, recall }: Reader,
 ): Promise<StockFile> {
-  const first = await readLayout(bytes, {});
+  const first = await readLayout(source, {});
   const { signature } = first.layout;
   const choices = { ...(await recall?.(signature)), ...given };
-  const found = choices.encoding ? await readLayout(bytes, choices) : first;
+  const found = choices.encoding ? await readLayout(source, choices) : first;
 
   const columns = found.layout.columns.map((column, index) =>
     choices.columns

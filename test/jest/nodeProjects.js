@@ -6,6 +6,7 @@ const ES_MODULES = [
   'domelementtype',
   'domhandler',
   'domutils',
+  'encoding-sniffer',
   'entities',
   'htmlparser2',
   'is-plain-obj',

@@ -17,8 +17,17 @@ export const workbook = (...sheets) =>
     .toBlob()
     .then(async blob => Buffer.from(await blob.arrayBuffer()));
 
+/** An odd chunk size, so that line ends and characters get split. */
+export const sourceOf = content =>
+  async function* () {
+    const bytes = Buffer.from(content);
+    for (let start = 0; start < bytes.length; start += 2003) {
+      yield bytes.subarray(start, start + 2003);
+    }
+  };
+
 export const open = (content, { choices, lot } = {}) =>
-  openStockFile(Buffer.from(content), {
+  openStockFile(sourceOf(content), {
     lot: {
       currency: 'USD',
       distanceUnit: 'mi',
@@ -27,7 +36,10 @@ export const open = (content, { choices, lot } = {}) =>
     },
     today: '2026-06-15',
     choices,
-  });
+  }).then(file => ({
+    ...file,
+    rows: file.rows.map(row => ({ ...row, ...row.readAll?.() })),
+  }));
 
 /** How one row reads, given its cells by heading. */
 export async function readRow(cells, options?) {

@@ -183,7 +183,11 @@ test.each([
     () => csv([...TABLE, HEADER.toReversed()]),
     'Row 4 starts another table',
   ],
-  ['too many bytes', () => Buffer.alloc(LIMITS.importBytes + 1), '60 MB'],
+  [
+    'too many bytes',
+    () => Buffer.alloc(LIMITS.importBytes + 1, 'PK\x03\x04'),
+    '60 MB',
+  ],
   [
     'too many rows',
     () => `Stock,Model\n${'A,B\n'.repeat(LIMITS.importRows + 1)}`,

@@ -1,6 +1,6 @@
 import { selectVehicles } from '../../vehicles/read';
 import { applyImport, openFor, previewImport } from '../importStock';
-import { csv } from './files';
+import { csv, sourceOf } from './files';
 
 /** An owner's client that can also import: rows by heading, or a file's text. */
 export async function addImporter(server, dealershipFields?) {
@@ -9,11 +9,7 @@ export async function addImporter(server, dealershipFields?) {
   const owner = await server.addMember('owner', { dealership });
   const importer = { dealership, userId: owner.user.id };
   const open = rows =>
-    openFor(
-      db,
-      dealership,
-      Buffer.from(Array.isArray(rows) ? csv(rows) : rows),
-    );
+    openFor(db, dealership, sourceOf(Array.isArray(rows) ? csv(rows) : rows));
   return {
     ...owner,
     preview: async rows => previewImport(db, await open(rows), importer),

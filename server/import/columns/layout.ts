@@ -74,9 +74,9 @@ export function layoutOf(allRows: Row[]): Layout {
     ? header.cells.map(heading => meaningOf(heading)?.field ?? null)
     : fieldsByContent(samples);
 
+  const names = header?.cells ?? [];
   const headingOf = (index: number) => {
-    const name =
-      shown(cleanCell(header?.cells[index] ?? '')) || `Column ${index + 1}`;
+    const name = shown(cleanCell(names[index] ?? '')) || `Column ${index + 1}`;
     return units[index] ? `${name} (${units[index]})` : name;
   };
 

@@ -8,18 +8,20 @@ import { bestBy, headerScore } from '../columns/header';
 import { HEADER_ROWS, Table } from './table';
 
 const SEPARATORS = [',', '\t', ';', '|', '^', '~'];
-const SLICE_LENGTH = 64 * 1024;
 
 /**
  * The separator under which the most column names make sense. Papa's own guess,
  * left for files without a header, is misled by titles and by feature lists.
  */
-function separatorOf(text: string): string | undefined {
-  const lines = text.slice(0, SLICE_LENGTH).split(/[\r\n]+/, HEADER_ROWS);
+function separatorOf(opening: string): string {
+  const lines = opening.split(/[\r\n]+/, HEADER_ROWS);
   const scoreLine = (line: string, delimiter: string) =>
     headerScore(Papa.parse<string[]>(line, { delimiter }).data[0] ?? []);
-  return bestBy(SEPARATORS, delimiter =>
-    Math.max(...lines.map(line => scoreLine(line, delimiter))),
+  return (
+    bestBy(SEPARATORS, delimiter =>
+      Math.max(...lines.map(line => scoreLine(line, delimiter))),
+    ) ??
+    Papa.parse(opening, { preview: 1, skipEmptyLines: true }).meta.delimiter
   );
 }
 
@@ -33,19 +35,18 @@ function swallowsRows({ data, errors, meta }: Papa.ParseStepResult<string[]>) {
   );
 }
 
-async function* slices(text: string, table: Table) {
-  let rowStart = 0;
-  let start = 0;
-  while (start < text.length) {
-    const edge = start + SLICE_LENGTH;
-    const end = text[edge] === '\n' ? edge + 1 : edge;
+/** The text with one kind of line end, pausing between chunks for other work. */
+async function* evenLines(text: AsyncIterable<string>, table: Table) {
+  let rowLength = 0;
+  let endedInReturn = false;
+  for await (const chunk of text) {
     const rowsBefore = table.rowsSeen;
-    yield text.slice(start, end).replace(/\r\n?/g, '\n');
+    const start = endedInReturn && chunk.startsWith('\n') ? 1 : 0;
+    endedInReturn = chunk.endsWith('\r');
+    yield chunk.slice(start).replace(/\r\n?/g, '\n');
     await setImmediate();
-    start = end;
-    if (table.rowsSeen > rowsBefore) {
-      rowStart = end;
-    } else if (end - rowStart > LIMITS.importRowLength) {
+    rowLength = table.rowsSeen > rowsBefore ? 0 : rowLength + chunk.length;
+    if (rowLength > LIMITS.importRowLength) {
       throw new Refusal(
         'too_large',
         `Row ${table.rowsSeen + 1} is longer than ${groupDigits(LIMITS.importRowLength)} characters. Look for a quotation mark that isn't closed.`,
@@ -54,12 +55,12 @@ async function* slices(text: string, table: Table) {
   }
 }
 
-export function readDelimited(text: string): Promise<Table> {
+export function readDelimited(text: AsyncIterable<string>): Promise<Table> {
   const table = new Table();
-  const source = Readable.from(slices(text, table));
+  const source = Readable.from(evenLines(text, table));
   return new Promise<Table>((resolve, reject) => {
     Papa.parse<string[]>(source, {
-      delimiter: separatorOf(text),
+      delimiter: separatorOf,
       newline: '\n',
       step(row) {
         if (swallowsRows(row)) {

@@ -1,6 +1,7 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { pipeline, Readable } from 'node:stream';
 import { Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
+import { DecodeStream } from 'encoding-sniffer';
 import { megabytes } from '../../http/upload';
 import { readDelimited } from './delimited';
 import { tooLarge, type Table } from './table';
@@ -17,19 +18,32 @@ const OTHER_FORMATS: [RegExp, string][] = [
   [/^\s*(\[\s*)?\{\s*"/, 'JSON'],
 ];
 
-export const fileTooLarge = () => tooLarge(megabytes(LIMITS.importBytes));
+/** Gives a file's bytes from the start, in chunks of some tens of kilobytes. */
+export type FileSource = () => AsyncIterable<Buffer>;
+
+async function* withinLimit(source: FileSource) {
+  let size = 0;
+  for await (const chunk of source()) {
+    size += chunk.length;
+    if (size > LIMITS.importBytes) {
+      throw tooLarge(megabytes(LIMITS.importBytes));
+    }
+    yield chunk;
+  }
+}
+
+async function openingOf(source: FileSource) {
+  for await (const chunk of source()) {
+    return chunk.toString('latin1', 0, 64);
+  }
+  return '';
+}
 
 export async function readSheets(
-  bytes: Buffer,
-  encoding = 'utf-8',
+  source: FileSource,
+  userEncoding = 'utf-8',
 ): Promise<Table[]> {
-  if (bytes.length > LIMITS.importBytes) {
-    throw fileTooLarge();
-  }
-  const opening = bytes.toString('latin1', 0, 64);
-  if (opening.startsWith(ZIP)) {
-    return readWorkbook(bytes);
-  }
+  const opening = await openingOf(source);
   const format = OTHER_FORMATS.find(([start]) => start.test(opening))?.[1];
   if (format) {
     throw new Refusal(
@@ -37,5 +51,11 @@ export async function readSheets(
       `The file is ${format}. Export or save the stock list as CSV or .xlsx.`,
     );
   }
-  return [await readDelimited(legacyHookDecode(bytes, encoding))];
+  const bytes = Readable.from(withinLimit(source));
+  if (opening.startsWith(ZIP)) {
+    return readWorkbook(Buffer.concat(await bytes.toArray()));
+  }
+  // A failure reaches the reader through the stream itself.
+  const text = pipeline(bytes, new DecodeStream({ userEncoding }), () => {});
+  return [await readDelimited(text)];
 }

@@ -2,10 +2,22 @@ import { Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import { groupDigits } from '@lotlight/domain/numbers';
 
-export interface Row {
+/** Packed outside the heap, where a large file's cells would take four times the room. */
+export class Row {
   /** As a spreadsheet shows it: titles, the header and empty rows all count. */
-  number: number;
-  cells: string[];
+  readonly number: number;
+  readonly width: number;
+  readonly #packed: Buffer;
+
+  constructor(number: number, cells: string[]) {
+    this.number = number;
+    this.width = cells.length;
+    this.#packed = Buffer.from(JSON.stringify(cells));
+  }
+
+  get cells(): string[] {
+    return JSON.parse(this.#packed.toString());
+  }
 }
 
 /** How many filled rows may stand above the first car. */
@@ -38,7 +50,7 @@ export class Table {
       throw tooLarge(`${groupDigits(LIMITS.importCells)} cells`);
     }
     if (cells.some(cell => /\S/.test(cell))) {
-      this.rows.push({ number: this.rowsSeen, cells });
+      this.rows.push(new Row(this.rowsSeen, cells));
     }
     if (this.rows.length > LIMITS.importRows + HEADER_ROWS) {
       throw tooLarge(`${groupDigits(LIMITS.importRows)} rows`);

@@ -33,8 +33,7 @@ export function planAddition(
   values: RowValues,
   dater: Dater,
 ): ArrivingVehicle | string {
-  const { year, make, model, ageDays, soldOn, soldPriceCents, ...others } =
-    values;
+  const { year, make, model, ageDays, soldOn, soldPriceCents } = values;
   if (!year || !make || !model) {
     const missing = Object.entries({ year, make, model }).filter(
       ([, value]) => !value,
@@ -48,17 +47,27 @@ export function planAddition(
   const inStockOn =
     values.inStockOn ??
     shiftDay((status === 'sold' && soldOn) || dater.today, -(ageDays ?? 0));
+  const soldAt =
+    status === 'sold' && soldOn ? dater.instantOn(soldOn) : undefined;
   return {
-    ...others,
+    vin: values.vin,
+    chassisNumber: values.chassisNumber,
+    stockNumber: values.stockNumber,
     year,
     make,
     model,
+    trim: values.trim,
+    specs: values.specs,
+    features: values.features,
     priceCents: values.priceCents ?? 0,
     mileage: values.mileage ?? 0,
-    status,
+    exteriorColor: values.exteriorColor,
+    interiorColor: values.interiorColor,
+    description: values.description,
     inStockOn,
     createdAt: dater.instantOn(inStockOn),
-    ...(status === 'sold' &&
-      soldOn && { soldPriceCents, soldAt: dater.instantOn(soldOn) }),
+    status,
+    soldPriceCents: soldAt ? soldPriceCents : undefined,
+    soldAt,
   };
 }

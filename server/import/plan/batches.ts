@@ -1,4 +1,3 @@
-import type { VinSpecs } from '@lotlight/domain/vinSpecs';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { selectVehicles } from '../../vehicles/read';
@@ -13,7 +12,7 @@ import {
 import { planAddition, type Dater } from './addition';
 import type { MatchedRow } from './matcher';
 import { planUpdate } from './update';
-import { completeFromVin } from './vinFacts';
+import { completeFromVin, type VinFacts } from './vinFacts';
 
 /** One pass over a file. A preview takes every step but the writing. */
 export interface Pass {
@@ -27,9 +26,10 @@ export interface Pass {
 export async function addBatch(
   { db, author, dater, report, writes }: Pass,
   rows: MatchedRow[],
-  decodedVins: Map<string, VinSpecs>,
+  decodedVins: Map<string, VinFacts>,
 ) {
-  const cars = await mapInTurns(rows, ({ row, values, notes }) => {
+  const cars = await mapInTurns(rows, ({ row, readAll }) => {
+    const { values, notes } = readAll();
     const decoded = decodedVins.get(values.vin ?? '');
     const completed = decoded
       ? completeFromVin(values, decoded)
@@ -65,27 +65,25 @@ export async function updateBatch(
     .execute();
   const byId = new Map(cars.map(car => [car.id, car]));
 
-  const outcomes = await mapInTurns(
-    rows,
-    ({ row, values, notes, vehicleId }) => {
-      const car = byId.get(vehicleId ?? '');
-      if (!car || car.removedAt) {
-        report.skipped.push({
-          row,
-          reason: 'This car was removed. Restore it in the app first',
-        });
-        return [];
-      }
-      const { outcome, notes: planNotes } = planUpdate(car, values, dater);
-      recordNotes(report, row, [...notes, ...planNotes]);
-      if (outcome.events.length === 0) {
-        report.unchanged += 1;
-        return [];
-      }
-      recordUpdate(report, row, car, outcome);
-      return outcome;
-    },
-  );
+  const outcomes = await mapInTurns(rows, ({ row, readAll, vehicleId }) => {
+    const { values, notes } = readAll();
+    const car = byId.get(vehicleId ?? '');
+    if (!car || car.removedAt) {
+      report.skipped.push({
+        row,
+        reason: 'This car was removed. Restore it in the app first',
+      });
+      return [];
+    }
+    const { outcome, notes: planNotes } = planUpdate(car, values, dater);
+    recordNotes(report, row, [...notes, ...planNotes]);
+    if (outcome.events.length === 0) {
+      report.unchanged += 1;
+      return [];
+    }
+    recordUpdate(report, row, car, outcome);
+    return outcome;
+  });
   if (writes) {
     await saveChanges(db, author, outcomes.flat());
   }

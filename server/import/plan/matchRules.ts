@@ -1,6 +1,6 @@
 import type { Vehicle } from '@lotlight/domain/vehicle';
 import { squash } from '../cells/names';
-import type { RowValues } from '../rows/readCar';
+import type { Essentials } from '../rows/readCar';
 
 export const IDENTITY = [
   'id',
@@ -21,11 +21,11 @@ export const IDENTITY = [
 export type KnownCar = Pick<Vehicle, (typeof IDENTITY)[number]>;
 
 /** A row and a car can match when both have this key, and it is the same. */
-type Key = (car: KnownCar | RowValues) => string | null | undefined;
+type Key = (car: KnownCar | Essentials) => string | null | undefined;
 
 export interface MatchRule {
   keys: Key[];
-  allows?(row: RowValues, car: KnownCar): boolean;
+  allows?(row: Essentials, car: KnownCar): boolean;
   /** Cars that tie under this rule are as good as each other. */
   anyWillDo?: boolean;
 }
@@ -40,7 +40,7 @@ const looks: Key = car =>
 const price: Key = car => String(car.priceCents ?? 0);
 
 /** Numbers get reused. One difference is a correction; two make another car. */
-function isCloseEnough({ year, make, model }: RowValues, car: KnownCar) {
+function isCloseEnough({ year, make, model }: Essentials, car: KnownCar) {
   const differences = [
     year && year !== car.year,
     make && squash(make) !== squash(car.make),
@@ -50,7 +50,7 @@ function isCloseEnough({ year, make, model }: RowValues, car: KnownCar) {
   return differences <= (isGone ? 0 : 1);
 }
 
-const hasNoNumber = (row: RowValues) =>
+const hasNoNumber = (row: Essentials) =>
   ![vin, chassis, stock].some(key => key(row));
 
 /** From the strongest evidence to the weakest. */
@@ -68,7 +68,7 @@ export const MATCH_RULES: MatchRule[] = [
 ];
 
 /** What two rows of one file share when they are about the same car. */
-export const duplicateKey = (row: RowValues) =>
+export const duplicateKey = (row: Essentials) =>
   row.vin ??
   (hasNoNumber(row)
     ? undefined

@@ -1,7 +1,7 @@
 import { vehicleTitle } from '@lotlight/domain/vehicle';
 import type { Db } from '../../db/connect';
 import { mapInTurns } from '../pace';
-import type { CarRow, RowValues, SkippedRow } from '../rows/readCar';
+import type { CarRow, Essentials, SkippedRow } from '../rows/readCar';
 import {
   duplicateKey,
   IDENTITY,
@@ -27,10 +27,10 @@ const isUnmatched = (row: Verdict): row is MatchedRow =>
 const standing = (car: KnownCar) =>
   car.removedAt ? -1 : Number(car.status !== 'sold');
 
-const numberOf = ({ vin, chassisNumber, stockNumber }: RowValues) =>
+const numberOf = ({ vin, chassisNumber, stockNumber }: Essentials) =>
   vin ? `VIN ${vin}` : `number ${chassisNumber ?? stockNumber}`;
 
-function keyUnder({ keys }: MatchRule, car: KnownCar | RowValues) {
+function keyUnder({ keys }: MatchRule, car: KnownCar | Essentials) {
   let joined = '';
   for (const key of keys) {
     const part = key(car);
@@ -97,7 +97,7 @@ async function applyRule(
     }
     sharing.splice(sharing.lastIndexOf(car), 1);
     freeCars.delete(car);
-    return { ...row, vehicleId: car.id };
+    return { vehicleId: car.id, ...row };
   });
 }
 

@@ -1,56 +1,45 @@
 import { SPEC_KEYS, type Specs } from '@lotlight/domain/vehicle';
 import { possibleModelYears } from '@lotlight/domain/vin';
 import { settledSpecs, type VinSpecs } from '@lotlight/domain/vinSpecs';
+import { decodeVins } from '../../catalog/decodeVins';
 import { distinct, only } from '../../catalog/decoder/vocabulary';
-import { squash } from '../cells/names';
-import type { RowValues } from '../rows/readCar';
+import type { Db } from '../../db/connect';
+import { inBatches, mapInTurns } from '../pace';
+import type { Essentials, RowValues } from '../rows/readCar';
+import { AGREEMENTS, shareAName, type Agreement } from './agreement';
 
 type Value = string | number | null | undefined;
-type Agreement = (inFile: string, inTables: string) => boolean;
 
-const equal: Agreement = (a, b) => a === b;
+/** What the tables say of a VIN, whichever of its trims is right. */
+export interface VinFacts extends Pick<VinSpecs, 'year' | 'make'> {
+  models: string[];
+  specs: Specs;
+}
 
-/** "F150 SuperCrew" and "F-150" are one model under two names. */
-const shareAName: Agreement = (a, b) => {
-  const holds = (name: string, other: string) =>
-    other.split(' ').some(word => squash(name).includes(squash(word)));
-  return holds(a, b) || holds(b, a);
-};
+/** Whole answers are large, so only this many are held at a time. */
+const VINS_AT_ONCE = 100;
 
-/** Compares only the part that both state, such as an engine's litres. */
-const sameIn =
-  (...parts: RegExp[]): Agreement =>
-  (a, b) =>
-    parts.every(part => {
-      const [inA, inB] = [a, b].map(text => part.exec(text)?.[0].toLowerCase());
-      return !inA || !inB || inA === inB;
-    });
-
-/** Two wordings agree unless they fall into different ones of these kinds. */
-const sameKind =
-  (...kinds: RegExp[]): Agreement =>
-  (a, b) => {
-    const [ofA, ofB] = [a, b].map(text => kinds.find(kind => kind.test(text)));
-    return !ofA || !ofB || ofA === ofB;
-  };
-
-const AGREEMENTS: Record<keyof Specs, Agreement> = {
-  body: sameKind(
-    /convertible/i,
-    /pickup|truck|cab/i,
-    /van/i,
-    /suv|wagon|hatch/i,
-    /sedan/i,
-    /coupe/i,
-  ),
-  engine: sameIn(/\d\.\d(?= ?l)/i, /(?<=\b[vihw]-?)\d+\b|\d+(?=.cyl)/i),
-  fuel: sameKind(/diesel/i, /gas|flex|hybrid/i, /electric/i),
-  transmission: sameKind(/auto|cvt|variable|clutch/i, /manual/i),
-  drive: sameKind(/[a4]wd/i, /[fr2]wd/i),
-  // Some count a hatch as a door.
-  doors: (a, b) => Math.abs(Number(a) - Number(b)) <= 1,
-  seats: equal,
-};
+export async function lookUpVins(db: Db, cars: Essentials[]) {
+  const trims = new Map(
+    cars.flatMap(({ vin, trim }) => (vin ? [[vin, trim]] : [])),
+  );
+  // By year code, then maker, so that a batch needs few of the tables' rows.
+  const vins = [...trims.keys()]
+    .sort()
+    .sort((a, b) => a.charCodeAt(9) - b.charCodeAt(9));
+  const facts = new Map<string, VinFacts>();
+  for (const batch of inBatches(vins, VINS_AT_ONCE)) {
+    await mapInTurns(await decodeVins(db, batch), ([vin, decoded]) =>
+      facts.set(vin, {
+        year: decoded.year,
+        make: decoded.make,
+        models: distinct(decoded.options.map(option => option.model)),
+        specs: settledSpecs(decoded, trims.get(vin)),
+      }),
+    );
+  }
+  return facts;
+}
 
 export const isCylindersOnly = (engine = '') => /^\d+-Cylinder$/.test(engine);
 
@@ -63,9 +52,8 @@ function modelName(written: string | undefined, models: string[]) {
 }
 
 /** Fills a row's gaps from its VIN. Where the two disagree, the file wins. */
-export function completeFromVin(values: RowValues, decoded: VinSpecs) {
-  const models = distinct(decoded.options.map(option => option.model));
-  const known = settledSpecs(decoded, values.trim);
+export function completeFromVin(values: RowValues, decoded: VinFacts) {
+  const { models, specs: known } = decoded;
   const notes: string[] = [];
 
   function compare(

@@ -3,7 +3,7 @@ import { provenOrder } from '../cells/dates';
 import { marksOf } from '../cells/units';
 import { meaningOf, unitsOf } from '../columns/heading';
 import type { Layout } from '../columns/layout';
-import { FIELDS, type Choices, type Field } from '../fields';
+import { FIELDS, type Choices, type DateOrder, type Field } from '../fields';
 import { mapInTurns } from '../pace';
 import type { Habits, Lot, Source } from './RowReader';
 
@@ -31,25 +31,22 @@ export async function habitsOf(
     FIELDS.map(field => [field, sourcesFor(field, layout)]),
   );
 
-  async function findings<T>(
-    fields: Field[],
-    examine: (text: string) => T | undefined,
-  ) {
-    const found = new Set<T | undefined>();
-    const columns = fields.flatMap(field => sources.get(field) ?? []);
-    await mapInTurns(layout.rows, ({ cells }) =>
-      columns.forEach(({ index }) =>
-        found.add(examine(cells[index]?.trim() ?? '')),
-      ),
+  const columnsOf = (...fields: Field[]) =>
+    fields.flatMap(field => sources.get(field) ?? []).map(({ index }) => index);
+  const dateColumns = columnsOf('inStockOn', 'soldOn');
+  const numberColumns = columnsOf('price', 'soldPrice', 'mileage');
+  const proven = new Set<DateOrder | undefined>();
+  let dotsGroup = false;
+  await mapInTurns(layout.rows, ({ cells }) => {
+    dateColumns.forEach(index =>
+      proven.add(provenOrder(cells[index]?.trim() ?? '')),
     );
-    return [...found].filter(finding => finding !== undefined);
-  }
+    dotsGroup ||= numberColumns.some(index =>
+      groupsWithDots(cells[index] ?? ''),
+    );
+  });
+  const orders = [...proven].filter(Boolean);
 
-  const orders = await findings(['inStockOn', 'soldOn'], provenOrder);
-  const groupings = await findings(
-    ['price', 'soldPrice', 'mileage'],
-    groupsWithDots,
-  );
   return {
     lot,
     sources,
@@ -59,7 +56,7 @@ export async function habitsOf(
       dateOrder: orders.length === 1 ? orders[0] : choices.dateOrder,
     },
     currencyMarks: marksOf(lot.currency),
-    dotsGroup: groupings.includes(true),
+    dotsGroup,
     statedUnit: choices.distanceUnit,
     verbatim: layout.columns.some(({ field }) => field === 'ownId'),
   };

@@ -69,8 +69,10 @@ function readVin(row: RowReader) {
 export function readIdentity(row: RowReader) {
   const thisYear = parseInt(row.habits.calendar.today, 10);
   const title = splitTitle(row.line('title') ?? '');
+  const { vin, chassisNumber } = readVin(row);
   return {
-    ...readVin(row),
+    vin,
+    chassisNumber,
     ownId: row.line('ownId'),
     stockNumber: readCode(row, 'stockNumber'),
     year:

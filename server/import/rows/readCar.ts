@@ -7,27 +7,34 @@ import { datesOf, mileageOf, priceOf, statusOf } from './figures';
 import { readIdentity } from './identity';
 import { RowReader, type Habits } from './RowReader';
 
-const valuesOf = (row: RowReader) => ({
-  ...readIdentity(row),
-  ...datesOf(row),
+/** What decides whether a row can be imported, and as which car. */
+const readEssentials = (row: RowReader) => ({
   priceCents: priceOf(row, 'price'),
   soldPriceCents: priceOf(row, 'soldPrice'),
   mileage: mileageOf(row),
+  exteriorColor: row.line('exteriorColor', calmWords),
+  ...readIdentity(row),
+  ...datesOf(row),
+});
+
+const readDetails = (row: RowReader) => ({
   status: statusOf(row),
   specs: specsOf(row),
   features: featuresOf(row),
-  exteriorColor: row.line('exteriorColor', calmWords),
   interiorColor: row.line('interiorColor', calmWords),
   description: row.text('description', LIMITS.description, paragraphs),
 });
 
+export type Essentials = ReturnType<typeof readEssentials>;
+
 /** What a row says. A blank cell, or a zero, says nothing and is undefined. */
-export type RowValues = ReturnType<typeof valuesOf>;
+export type RowValues = Essentials & ReturnType<typeof readDetails>;
 
 export interface CarRow {
   row: number;
-  values: RowValues;
-  notes: string[];
+  values: Essentials;
+  /** The bulk of a row is read only when its turn comes, to save memory. */
+  readAll(): { values: RowValues; notes: string[] };
 }
 
 export interface SkippedRow {
@@ -35,13 +42,22 @@ export interface SkippedRow {
   reason: string;
 }
 
-export function readCar(
-  { number, cells }: Row,
-  habits: Habits,
-): CarRow | SkippedRow {
-  const reader = new RowReader(cells, habits);
-  const values = valuesOf(reader);
-  return reader.problems.length > 0
-    ? { row: number, reason: reader.problems.join('; ') }
-    : { row: number, values, notes: reader.notes };
+export function readCar(row: Row, habits: Habits): CarRow | SkippedRow {
+  const reader = new RowReader(row.cells, habits);
+  const values = readEssentials(reader);
+  const { problems, notes } = reader;
+  if (problems.length > 0) {
+    return { row: row.number, reason: problems.join('; ') };
+  }
+  return {
+    row: row.number,
+    values,
+    readAll() {
+      const rest = new RowReader(row.cells, habits);
+      return {
+        values: Object.assign(readDetails(rest), values),
+        notes: [...notes, ...rest.notes],
+      };
+    },
+  };
 }

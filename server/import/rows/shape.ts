@@ -36,22 +36,24 @@ export function isFurniture(
 /** A row with more or fewer cells than the others has its values in the wrong columns. */
 export function shapeCheck({ header, rows }: Layout) {
   const counts = new Map<number, number>();
-  for (const { cells } of header ? [header, ...rows] : rows) {
-    counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
+  for (const { width } of header ? [header, ...rows] : rows) {
+    counts.set(width, (counts.get(width) ?? 0) + 1);
   }
   const usual =
     bestBy([...counts.keys()], width => counts.get(width) ?? 0) ?? 0;
   const named = header?.cells.length ?? usual;
 
-  return ({ cells }: Row): string | undefined => {
-    const overflows = cells.slice(named).some(cell => cell.trim());
-    if (!overflows && (cells.length === usual || cells.length === named)) {
+  return (row: Row): string | undefined => {
+    const { width } = row;
+    const overflows =
+      width > named && row.cells.slice(named).some(cell => cell.trim());
+    if (!overflows && (width === usual || width === named)) {
       return undefined;
     }
     const cause =
-      cells.length > named
+      width > named
         ? 'A value that holds the separator needs quotation marks'
         : 'It may be cut short or broken across lines';
-    return `The file has ${named} columns, but this row has ${cells.length}. ${cause}`;
+    return `The file has ${named} columns, but this row has ${width}. ${cause}`;
   };
 }
