@@ -49,7 +49,6 @@ export function buildBundle(platform: Platform, metroArgs: string[]): Bundle {
     `--platform=${platform}`,
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
-    `--sourcemap-sources-root=${ROOT}`,
     `--assets-dest=${folder}`,
     ...metroArgs,
   );
@@ -59,10 +58,13 @@ export function buildBundle(platform: Platform, metroArgs: string[]): Bundle {
     { stdio: 'inherit' },
   );
 
+  const map: { sources: string[] } = JSON.parse(
+    readFileSync(`${script}.map`, 'utf8'),
+  );
   return {
     scriptBytes: statSync(script).size,
     bytecodeBytes: statSync(`${script}.hbc`).size,
-    sources: JSON.parse(readFileSync(`${script}.map`, 'utf8')).sources,
+    sources: map.sources.map(source => path.relative(ROOT, source)),
     autolinked: autolinked(platform),
   };
 }
