@@ -15,7 +15,9 @@ export function SpecFields({ choices = {} }: SpecFieldsProps) {
       key={key}
       name={`specs.${key}`}
       label={fieldLabels[key]}
-      placeholder={choices[key] && vehicleFormText.narrowedByVin}
+      placeholder={
+        choices[key]?.length ? vehicleFormText.narrowedByVin : undefined
+      }
       inputMode={key === 'doors' || key === 'seats' ? 'numeric' : 'text'}
       choices={choices[key] ?? COMMON_SPECS[key]}
     />
