@@ -6,6 +6,8 @@ module.exports = {
       { enableBabelRuntime: require('@babel/runtime/package.json').version },
     ],
   ],
+  // Shorter output, for code that never lists a module's keys or calls a class without `new`.
+  assumptions: { enumerableModuleMeta: true, noClassCalls: true },
   plugins: [
     // zod re-exports namespaces, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
