@@ -44,6 +44,7 @@ export const LIMITS = {
   leadMessage: 20_000,
   note: 4_000,
   intakeBytes: 2 * MB,
+  labelledLines: 5_000,
   leadsPerMessage: 200,
   mailBytes: 10 * MB,
   mailConnections: 100,

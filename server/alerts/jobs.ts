@@ -55,7 +55,7 @@ export const reminderJob = defineJob(
         .where('id', '=', about.leadId)
         .where('waitingSince', '=', waitingSince)
         .where('remindedOf', 'is distinct from', waitingSince)
-        .where('followUpOn', 'is', null)
+        .whereRef('updatedAt', '=', 'inquiredAt')
         .where(eb => eb.not(eb.exists(touches)))
         .returning('id')
         .executeTakeFirst();

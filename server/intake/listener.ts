@@ -96,6 +96,14 @@ export async function startLeadListener({ settings, db, log }: Context) {
         }
       }),
   });
+  // A sender who never finishes would hold one of the connections for good.
+  smtp.server.on('connection', socket => {
+    const deadline = setTimeout(
+      () => socket.destroy(),
+      LIMITS.requestSeconds * 1_000,
+    );
+    socket.once('close', () => clearTimeout(deadline));
+  });
   smtp.on('error', err => log.warn({ err }, 'lead mail connection failed'));
   await once(
     smtp.listen(LEAD_SMTP_PORT, settings.LEAD_SMTP_HOST ?? settings.HOST),

@@ -1,10 +1,18 @@
 import { connect } from 'node:net';
+import { Readable } from 'node:stream';
+import { setInterval as every } from 'node:timers/promises';
 import { LIMITS } from '@lotlight/domain/limits';
+import { freePort } from '../../dev/listen';
+import { intakeOf } from '../leads/intake';
 import { serverForTests } from '../support/testServer';
 
-const server = serverForTests(() => {
+const server = serverForTests(async () => {
   jest.replaceProperty(LIMITS, 'headerSeconds', 2);
   jest.replaceProperty(LIMITS, 'requestSeconds', 3);
+  return {
+    LEAD_SMTP_PORT: String(await freePort()),
+    LEAD_MAIL_DOMAIN: 'leads.lotlight.test',
+  };
 });
 
 /** Sends `start`, then `more` for as long as the server listens. Gives its first status. */
@@ -71,4 +79,15 @@ test('slow, silent and endless requests are cut off', async () => {
   expect(statuses).toEqual(cases.map(([name, , , status]) => [name, status]));
   expect((await owner.get(`/vehicles/${car.id}`)).body).toEqual(car);
   expect(server.logLines.join()).not.toContain('request failed');
+});
+
+test('so is a mail that never ends', async () => {
+  const owner = await server.addMember();
+  const intake = await intakeOf(server, owner);
+  const raw = Readable.from(every(50, 'And another thing\r\n'));
+  await expect(intake.mail({ raw })).rejects.toMatchObject({
+    code: expect.stringMatching(/ECONNECTION|ESOCKET/),
+  });
+  raw.destroy();
+  expect((await owner.get('/leads')).body.items).toEqual([]);
 });

@@ -115,6 +115,21 @@ test('owners and managers are reminded once of a lead that nobody touched in 30 
   expect(mails[0].subject).toMatch(/^Waiting 30 minutes: Zoë/);
 });
 
+test('a follow-up date counts as a touch only until the buyer writes again', async () => {
+  const { owner, manager, sam, intake } = await team();
+  const reminded = async () => {
+    await delivered();
+    await bringJobsForward(server);
+    return recipients();
+  };
+  const [id] = await intake.send(adf());
+  await sam.patch(`/leads/${id}`, { followUpOn: '2150-01-01' });
+  expect(await reminded()).toEqual([]);
+
+  await intake.send(adf({ comments: 'Any news?' }));
+  expect(await reminded()).toEqual(addresses(owner, manager));
+});
+
 test('an alert waits for a mail server that is down', async () => {
   const port = await freePort();
   const cutOff = await startTestServer({

@@ -1,4 +1,5 @@
 import { isPhone } from '@lotlight/domain/leadBuyer';
+import { LIMITS } from '@lotlight/domain/limits';
 import { normalizeVin } from '@lotlight/domain/vin';
 
 /** One buyer's request, as read from a message. */
@@ -48,7 +49,11 @@ export function paragraphs(text: Written): string | null {
 }
 
 export function emailIn(text: Written): string | null {
-  return text?.includes('@') ? (EMAIL.exec(text)?.[0] ?? null) : null;
+  return (
+    oneLine(text)
+      ?.slice(0, 2 * LIMITS.email)
+      .match(EMAIL)?.[0] ?? null
+  );
 }
 
 /** The number as written, if it has enough digits to be one. */

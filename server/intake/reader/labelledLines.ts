@@ -1,3 +1,5 @@
+import { LIMITS } from '@lotlight/domain/limits';
+
 const WHOSE = '(?:(?:customer|buyer|shopper|contact|lead|caller|your)s? )?';
 
 // Matched against a label in lower case, with punctuation removed.
@@ -69,7 +71,9 @@ function topicUnder(heading: Topic | undefined, topic: Topic): Topic {
  * labels, so that a buyer's own "PS: ..." stays part of it.
  */
 export function readLines(text: string): Line[] {
-  const lines = text.split('\n').map(line => readLine(line.trim()));
+  const lines = text
+    .split('\n', LIMITS.labelledLines)
+    .map(line => readLine(line.trim()));
   const result: Line[] = [];
   let open: Line | undefined;
   let heading: Topic | undefined;

@@ -4,7 +4,7 @@ import { htmlText } from './htmlText';
 const ADF_START = /<(\w+:)?(adf|prospect)[\s>]/i;
 const ESCAPED_ADF_START = /&(lt|#60|#x3c);(adf|prospect)/i;
 const QUOTED_ADF_START = /^>[> \t]*<(\?xml|adf|prospect)/im;
-const QUOTED_PRINTABLE = /=3D["']|=20$/m;
+const QUOTED_PRINTABLE = /[=]3D["']|=20$/m;
 
 /** Drops the "> " that a forward or a reply puts before each line. */
 export const unquoted = (text: string) => text.replace(/^>[> ]*/gm, '');

@@ -126,6 +126,10 @@ export async function refreshLeads(
     !queryClient.isMutating({ mutationKey: leadKeys.detail(lead.id) })
   ) {
     storeLead(queryClient, lead);
-    await readAgain(queryClient, leadKeys.timeline(lead.id));
+    const queryKey = leadKeys.timeline(lead.id);
+    if (lead.erasedAt) {
+      queryClient.removeQueries({ queryKey, type: 'inactive' });
+    }
+    await readAgain(queryClient, queryKey);
   }
 }
