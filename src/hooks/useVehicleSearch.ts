@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { shallow } from 'zustand/shallow';
 import type { VehicleFilter } from '../types/vehicles';
@@ -63,17 +63,25 @@ export function useVehicleSearch({
   }, [lotIsBehind, refetchLot]);
 
   const isComplete = isCovered || (served !== undefined && !hasNextPage);
+
+  // A list asks for more only once, perhaps while its pages are being read again.
+  const [wantedCursor, setWantedCursor] = useState<string | null>();
+  const nextCursor = isComplete ? null : data?.pages.at(-1)?.nextCursor;
+  const shouldLoadMore =
+    nextCursor && nextCursor === wantedCursor && !isFetching && !error;
+  useEffect(() => {
+    if (shouldLoadMore) {
+      void fetchNextPage();
+    }
+  }, [shouldLoadMore, nextCursor, fetchNextPage]);
+
   return {
     rows,
     /** False while the server has, or may have, further matches. */
     isComplete,
     /** Why those could not be loaded. */
     error: isComplete || isFetching ? null : error,
-    loadMore: () => {
-      if (!isComplete && hasNextPage) {
-        void fetchNextPage({ cancelRefetch: false });
-      }
-    },
+    loadMore: () => setWantedCursor(nextCursor),
     retry: () => (isFetchNextPageError ? fetchNextPage() : refetch()),
   };
 }

@@ -35,7 +35,9 @@ export const vehicleKeys = {
   history: (id: string) => ['vehicles', 'history', id],
 } as const;
 
-const PAGE_SIZE = 50;
+// The first page should come fast, and a long scroll should need few more.
+const FIRST_PAGE = 50;
+const LATER_PAGE = 200;
 const UNUSED_LIST_MS = 60_000;
 
 const cachedLists = (queryClient: QueryClient) =>
@@ -144,7 +146,11 @@ export function useVehiclePages(
     queryFn: ({ pageParam, signal }) =>
       vehicles.listVehicles(
         api,
-        { ...filter, cursor: pageParam, limit: PAGE_SIZE },
+        {
+          ...filter,
+          cursor: pageParam,
+          limit: pageParam ? LATER_PAGE : FIRST_PAGE,
+        },
         signal,
       ),
     ...BY_CURSOR,

@@ -1,15 +1,16 @@
 import type { VehicleSummary } from '@lotlight/domain/vehicle';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ageLabels, inventoryText } from '../../constants/text/vehicles';
-import { colors, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useStatusCounts } from '../../hooks/useStatusCounts';
 import { useRefreshVehicles } from '../../hooks/useVehicles';
 import { useVehicleSearch } from '../../hooks/useVehicleSearch';
 import { Notice } from '../Notice';
+import { PullToRefresh } from '../PullToRefresh';
 import { MoreVehicles } from '../vehicles/MoreVehicles';
 import { VehicleRow } from '../vehicles/VehicleRow';
 import { NoVehicles, type NoVehiclesProps } from './NoVehicles';
@@ -38,7 +39,6 @@ export function InventoryList({
   const search = useVehicleSearch(filter);
   const counts = useStatusCounts(filter);
   const refresh = useRefreshVehicles();
-  const [refreshing, setRefreshing] = useState(false);
   const paddingBottom = useBottomInset();
   const list = useRef<FlashListRef<VehicleSummary>>(null);
   const isEmpty = search.rows.length === 0;
@@ -48,12 +48,6 @@ export function InventoryList({
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [q, status, age, sort]);
-
-  const handleRefresh = async () => {
-    setRefreshing(true);
-    await refresh();
-    setRefreshing(false);
-  };
 
   const renderItem = useCallback(
     ({ item }: { item: VehicleSummary }) => (
@@ -100,13 +94,7 @@ export function InventoryList({
         onEndReached={search.loadMore}
         onEndReachedThreshold={SCREENS_AHEAD}
         contentContainerStyle={[styles.rows, { paddingBottom }]}
-        refreshControl={
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={handleRefresh}
-            tintColor={colors.accent}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
         ListHeaderComponent={
           isEmpty ? null : (
             <SortBar

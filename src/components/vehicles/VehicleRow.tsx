@@ -71,6 +71,7 @@ function Row({
   return onPress ? (
     <Touchable
       testID="vehicle-row"
+      accessibilityState={{ selected }}
       onPress={() => onPress(vehicle)}
       style={[styles.row, selected && styles.selected]}
     >

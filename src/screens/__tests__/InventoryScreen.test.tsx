@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { shiftDay, todayIn } from '@lotlight/domain/calendar';
 import { Refusal } from '@lotlight/domain/errors';
@@ -46,6 +47,8 @@ async function openLot(member) {
 }
 
 const search = text => type('Search inventory', text);
+const pull = () =>
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 const scan = vin =>
   fireEvent(screen.UNSAFE_getByType(VinScanner), 'scanned', vin);
 
@@ -100,7 +103,7 @@ test("the server's answer adds a car that the kept lot had missed", async () => 
 test('a pull brings in what colleagues changed', async () => {
   const { colleague, saved } = await openLot();
   await colleague.delete(`/vehicles/${saved[1].id}`);
-  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  pull();
   await expectListed([DURANGO, F150]);
   expect(await screen.findByRole('radio', { name: 'Removed' })).toBeVisible();
 });
@@ -121,6 +124,21 @@ test('a lot too large to keep is searched on the server, and a failure is not "n
   fake.recover();
   await press('Try again');
   await expectListed([F150]);
+});
+
+test('reaching the end while the list is being read again still loads more', async () => {
+  const { fake } = await openInventory(Array(LIMITS.largestPage + 1).fill({}));
+  const list = () => screen.UNSAFE_getByType(FlashList);
+  await screen.findByText('501 vehicles');
+  await waitFor(() =>
+    expect(list().props.data.length).toBeLessThan(LIMITS.largestPage),
+  );
+  const loaded = list().props.data.length;
+
+  fake.delayMs = 300;
+  await act(async () => pull());
+  fireEvent(list(), 'endReached');
+  await waitFor(() => expect(list().props.data.length).toBeGreaterThan(loaded));
 });
 
 test('a keystroke renders no row that stays, even when the server answers', async () => {
