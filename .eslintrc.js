@@ -34,7 +34,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.mts', '*.tsx'],
+      files: ['*.ts', '*.mts', '*.tsx', '*.mjs'],
       parser: '@typescript-eslint/parser',
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },

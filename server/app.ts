@@ -6,8 +6,7 @@ import fastify, {
   type FastifyInstance,
 } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
-import { notFound } from '@lotlight/domain/errors';
+import { notFound, Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import { aiRoutes } from './ai/routes';
 import { googleRoutes } from './auth/google/routes';
@@ -19,6 +18,7 @@ import { dashboardRoutes } from './dashboard/routes';
 import { enforceAccess } from './http/access';
 import { connectionLimits, hangUpOnceDrained } from './http/connections';
 import { sendError, validateWithZod } from './http/errors';
+import { setCommonHeaders } from './http/headers';
 import { openApiOptions } from './http/openApi';
 import { operationRoutes } from './http/operations';
 import type { Routes } from './http/routes';
@@ -53,7 +53,15 @@ export function buildApp(context: Context): FastifyInstance {
     genReqId: () => randomUUID(),
     trustProxy: context.settings.TRUST_PROXY ?? false,
     bodyLimit: LIMITS.requestBytes,
-    frameworkErrors: sendError,
+    // Its errors about an address quote that address, and skip the hooks.
+    frameworkErrors: (_error, request, reply) =>
+      setCommonHeaders(request, reply, () =>
+        sendError(
+          new Refusal('invalid', "The address can't be read"),
+          request,
+          reply,
+        ),
+      ),
     ...connectionLimits(),
   });
   hangUpOnceDrained(app);
@@ -64,14 +72,7 @@ export function buildApp(context: Context): FastifyInstance {
     throw notFound('Route');
   });
 
-  // Built once here; Fastify's helmet plugin builds it again for every request.
-  const setSecureHeaders = helmet();
-  app.addHook('onRequest', (request, reply, done) => {
-    reply
-      .header('x-request-id', request.id)
-      .header('cache-control', 'no-store');
-    setSecureHeaders(request.raw, reply.raw, () => done());
-  });
+  app.addHook('onRequest', setCommonHeaders);
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info(
       {

@@ -23,7 +23,12 @@ const proxies = z
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string(DATABASE_HINT)
-    .regex(/^postgres(ql)?:\/\//, DATABASE_HINT),
+    .regex(/^postgres(ql)?:\/\//, DATABASE_HINT)
+    // A socket's address has no host: postgres://user@/lotlight?host=/run/postgresql
+    .refine(
+      address => URL.canParse(address.replace('@/', '@socket/')),
+      "Percent-encode the password's punctuation, like %23 for #",
+    ),
   DATABASE_CONNECTIONS: z.coerce.number().int().min(4).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000),

@@ -18,6 +18,9 @@ const LEFT_EMPTY = [
   'vehicle_moves',
 ];
 
+// Not read with URL, which refuses a socket's address for having no host.
+const PASSWORD = /(?<=^\w+:\/\/[^:/]*):([^/]*)(?=@)/;
+
 const dumpIn = (folder: string) => path.resolve(folder, 'database.dump');
 const photosIn = (folder: string) => path.resolve(folder, 'photos');
 
@@ -27,12 +30,12 @@ async function runOnDatabase(
   program: string,
   args: string[],
 ) {
-  const url = new URL(DATABASE_URL);
+  const password = PASSWORD.exec(DATABASE_URL)?.[1];
+  const url = DATABASE_URL.replace(PASSWORD, '');
   const env = {
     ...process.env,
-    ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }),
+    ...(password && { PGPASSWORD: decodeURIComponent(password) }),
   };
-  url.password = '';
   try {
     await promisify(execFile)(
       program,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
-import { Refusal } from '@lotlight/domain/errors';
+import { z } from 'zod';
 import { LIMITS } from '@lotlight/domain/limits';
 import type { Db } from '../db/connect';
 
@@ -12,16 +12,21 @@ export interface RetryKey {
   key: string;
 }
 
+/** The `headers` schema of every route that calls `retryKeyOf`. */
+export const retryHeaders = z.looseObject({
+  'idempotency-key': z
+    .string()
+    .max(LIMITS.idempotencyKey)
+    .optional()
+    .describe(
+      'A repeat with the same key answers with what the first request made',
+    ),
+});
+
 export function retryKeyOf(request: FastifyRequest): RetryKey | undefined {
   const key = request.headers['idempotency-key']?.toString();
   if (!key) {
     return undefined;
-  }
-  if (key.length > LIMITS.idempotencyKey) {
-    throw new Refusal(
-      'invalid',
-      `Idempotency-Key takes at most ${LIMITS.idempotencyKey} characters`,
-    );
   }
   const { userId, dealershipId } = request.member;
   const route = [

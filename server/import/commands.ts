@@ -1,7 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { parseOrRefuse, Refusal } from '@lotlight/domain/errors';
 import { idSchema } from '@lotlight/domain/fields';
-import { LIMITS } from '@lotlight/domain/limits';
 import { Command } from 'commander';
 import { z } from 'zod';
 import { adminAction } from '../admin/action';

@@ -1,4 +1,8 @@
-import { Logger, type SharedOptions } from 'graphile-worker';
+import {
+  Logger,
+  type Job as QueuedJob,
+  type SharedOptions,
+} from 'graphile-worker';
 import { sql } from 'kysely';
 import type { z } from 'zod';
 import { LIMITS } from '@lotlight/domain/limits';
@@ -34,11 +38,16 @@ export function defineJob<Payload>(
 export const queueOptions = ({ pool, log }: Context): SharedOptions => ({
   pgPool: pool,
   // The queue's own messages quote errors, which can hold addresses.
-  logger: new Logger(scope => (level, _message, meta) => {
+  logger: new Logger(() => (level, _message, meta) => {
     if (level === 'error') {
+      const job = meta?.job as QueuedJob | undefined;
       log.error(
-        { err: meta?.error, job: scope.taskIdentifier },
-        'job queue error',
+        {
+          err: meta?.error ?? meta?.fatalError,
+          job: job?.task_identifier,
+          attempt: job?.attempts,
+        },
+        job ? 'job failed' : 'job queue error',
       );
     }
   }),

@@ -12,7 +12,7 @@ import {
   newActivitySchema,
   newLeadSchema,
 } from '@lotlight/domain/lead';
-import { retryKeyOf } from '../http/idempotency';
+import { retryHeaders, retryKeyOf } from '../http/idempotency';
 import { idParams, type Routes } from '../http/routes';
 import { sendJson } from '../http/sendJson';
 import { eraseBuyer } from './erase';
@@ -85,6 +85,7 @@ export const leadRoutes: Routes = async (app, { db, read }) => {
       config,
       schema: {
         summary: 'Add a lead',
+        headers: retryHeaders,
         body: newLeadSchema,
         response: { 201: leadSchema },
       },
@@ -140,6 +141,7 @@ export const leadRoutes: Routes = async (app, { db, read }) => {
       schema: {
         summary: 'Log a call, text, e-mail or note',
         params: idParams,
+        headers: retryHeaders,
         body: newActivitySchema,
         response: { 201: leadActivitySchema },
       },

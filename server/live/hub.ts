@@ -1,4 +1,5 @@
 import { Client } from 'pg';
+import { LIMITS } from '@lotlight/domain/limits';
 import { LIVE_HEARTBEAT_SECONDS, type LiveChange } from '@lotlight/domain/live';
 import type { Member } from '../auth/identify';
 import type { Context } from '../context';
@@ -57,8 +58,8 @@ export function createHub({ settings, log }: Context) {
     const client = new Client({
       connectionString: settings.DATABASE_URL,
       application_name: LIVE_CHANNEL,
-      connectionTimeoutMillis: 5_000,
-      query_timeout: 10_000,
+      connectionTimeoutMillis: LIMITS.databaseConnectSeconds * 1_000,
+      query_timeout: LIMITS.databaseConnectSeconds * 1_000,
     });
     client.on('notification', ({ payload }) => deliver(payload));
     client.on('error', error => lose(client, error));

@@ -45,6 +45,7 @@ export const liveRoutes: Routes = async (app, context) => {
       exposeHeadRoute: false,
       schema: {
         summary: 'Server-sent events that name the cars and leads that change',
+        answerType: 'text/event-stream',
       },
     },
     async (request, reply) => {

@@ -9,7 +9,7 @@ import {
 import { vehicleSchema } from '@lotlight/domain/vehicle';
 import { z } from 'zod';
 import type { Member } from '../auth/identify';
-import { retryKeyOf } from '../http/idempotency';
+import { retryHeaders, retryKeyOf } from '../http/idempotency';
 import { idParams, type Routes } from '../http/routes';
 import { receiveFile } from '../http/upload';
 import { getVehicle } from '../vehicles/read';
@@ -38,7 +38,8 @@ export const photoRoutes: Routes = async (app, context) => {
       config: { access: 'managePhotos' },
       schema: {
         summary: 'Add a photo, sent as the multipart field "photo"',
-        consumes: ['multipart/form-data'],
+        fileField: 'photo',
+        headers: retryHeaders,
         params: idParams,
         response: { 201: uploadedVehicleSchema },
       },
@@ -47,12 +48,10 @@ export const photoRoutes: Routes = async (app, context) => {
       const car = carOf(request);
       const { bytes } = await receiveFile(request, 'photo', LIMITS.photoBytes);
       const photoId = await addPhoto(context, car, bytes, retryKeyOf(request));
-      return reply
-        .code(201)
-        .send({
-          ...(await vehicleOf(car)),
-          addedPath: photoPath(car.vehicleId, photoId),
-        });
+      return reply.code(201).send({
+        ...(await vehicleOf(car)),
+        addedPath: photoPath(car.vehicleId, photoId),
+      });
     },
   );
 
@@ -95,6 +94,7 @@ export const photoRoutes: Routes = async (app, context) => {
       config: { access: 'member' },
       schema: {
         summary: 'A photo, or its thumbnail, as JPEG',
+        answerType: 'image/jpeg',
         params: photoParams,
         querystring: z.object({
           size: z.enum(['full', 'thumb']).default('full'),

@@ -9,7 +9,7 @@ import {
   vehicleSchema,
   vehicleSummarySchema,
 } from '@lotlight/domain/vehicle';
-import { retryKeyOf } from '../http/idempotency';
+import { retryHeaders, retryKeyOf } from '../http/idempotency';
 import { idParams, type Routes } from '../http/routes';
 import { sendJson } from '../http/sendJson';
 import { addVehicle, editVehicle, markRemoved } from './edit';
@@ -84,6 +84,7 @@ export const vehicleRoutes: Routes = async (app, { db, read }) => {
       config: { access: 'editVehicles' },
       schema: {
         summary: 'Add a vehicle',
+        headers: retryHeaders,
         body: newVehicleSchema,
         response: { 201: vehicleSchema },
       },

@@ -12,6 +12,8 @@ import { startTestServer } from '../support/testServer';
 import { startLink } from './support/link';
 import { holdCar } from './support/locks';
 
+jest.mock('@lotlight/domain/live', () => ({ LIVE_HEARTBEAT_SECONDS: 3 }));
+
 const UNAVAILABLE = {
   status: 503,
   body: {
@@ -86,6 +88,7 @@ test('cut off, every door says why; back, requests, alerts and live updates resu
 });
 
 test('frozen, requests are refused instead of left hanging; back, everything resumes', async () => {
+  const stream = await watchLive(server.url, owner);
   link.freeze();
   const answers = await Promise.all([
     ...Array.from({ length: 30 }, () => owner.get('/health')),
@@ -93,6 +96,7 @@ test('frozen, requests are refused instead of left hanging; back, everything res
   ]);
   expect(answers).toMatchObject(answers.map(() => UNAVAILABLE));
   expect(server.logLines.join()).toContain('the database stopped answering');
+  await stream.ended;
 
   link.restore();
   await untilOk(reprice);

@@ -26,13 +26,11 @@ const openPage = (page, name) =>
 async function chooseFile(page, content) {
   await openPage(page, 'Import');
   await page.waitForLoadState();
-  await page
-    .getByLabel('Drop a stock file')
-    .setInputFiles({
-      name: 'stock.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(content),
-    });
+  await page.getByLabel('Drop a stock file').setInputFiles({
+    name: 'stock.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }
 
 let owner;

@@ -45,9 +45,7 @@ export const anyCar = fc
   }));
 
 export const sampleCars = count =>
-  fc
-    .sample(fc.noBias(anyCar), count)
-    .map((car, index) => ({
-      ...car,
-      vin: vinEnding(100_000 + ((index * 731) % 900_000)),
-    }));
+  fc.sample(fc.noBias(anyCar), count).map((car, index) => ({
+    ...car,
+    vin: vinEnding(100_000 + ((index * 731) % 900_000)),
+  }));
