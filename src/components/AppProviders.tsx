@@ -19,7 +19,7 @@ import { CrashBoundary } from './CrashBoundary';
 import { Dialog } from './Dialog';
 import { IdentityScope } from './IdentityScope';
 import { MembershipProvider } from './MembershipProvider';
-import { SheetHost } from './SheetHost';
+import { OverlayHost } from './OverlayHost';
 import { Toasts } from './Toasts';
 
 export interface AppProps {
@@ -41,6 +41,7 @@ export function AppProviders({
 
   useEffect(() => http.watchConnection(), [http]);
   useEffect(() => watchLinks(device.links), [device]);
+  useEffect(() => keeper.watchReconnection(), [keeper]);
   useEffect(() => {
     if (restored) {
       return keeper.watchDealerships();
@@ -62,9 +63,10 @@ export function AppProviders({
                       theme={navigationTheme}
                       documentTitle={{ enabled: false }}
                     >
-                      <SheetHost>
+                      <OverlayHost>
                         <AppFrame>{children}</AppFrame>
-                      </SheetHost>
+                        <Dialog />
+                      </OverlayHost>
                     </NavigationContainer>
                   </MembershipProvider>
                 </IdentityScope>
@@ -72,7 +74,6 @@ export function AppProviders({
             </CrashBoundary>
           </SessionKeeperContext>
         </DeviceProvider>
-        <Dialog />
         <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,26 +1,22 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { commonText } from '../constants/text/common';
 import { colors, radii, shadows, sizes, space } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { cancelDialog, useDialog } from '../stores/dialog';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 
 /** Shows the question that `confirm` or `choose` asked. */
 export function Dialog() {
   const question = useDialog(state => state.question);
+  useAnnouncement(question?.title);
   if (!question) {
     return null;
   }
   const { title, message, points, choices, cancelLabel, answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={cancelDialog}
-    >
+    <Overlay label={title} onClose={cancelDialog}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.centre}
@@ -54,7 +50,7 @@ export function Dialog() {
           </View>
         </View>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

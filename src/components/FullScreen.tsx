@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../constants/text/common';
 import { colors, sizes, space } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 
 interface FullScreenProps {
   title: string;
@@ -16,13 +16,17 @@ interface FullScreenProps {
   children: ReactNode;
 }
 
-/** Covers the whole app, toasts and sheets included, while it is mounted. */
-export function FullScreen({
-  title,
-  action,
-  onClose,
-  children,
-}: FullScreenProps) {
+/** Covers the app while it is mounted. Dialogs and toasts render above it. */
+export function FullScreen(props: FullScreenProps) {
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <FullScreenPage {...props} />
+    </Overlay>
+  );
+}
+
+// Reads the insets inside the overlay: under the offline banner, a screen's `top` is 0.
+function FullScreenPage({ title, action, onClose, children }: FullScreenProps) {
   const insets = useSafeAreaInsets();
   const safeArea = {
     paddingTop: insets.top,
@@ -31,38 +35,26 @@ export function FullScreen({
     paddingLeft: insets.left,
   };
   return (
-    <Modal
-      aria-label={title}
-      // iOS refuses a new modal, such as a dialog, while this one is animating away.
-      animationType="none"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.page, safeArea]}>
-        <View style={styles.header}>
-          <IconButton
-            icon={X}
-            label={commonText.close}
-            variant="raised"
-            onPress={onClose}
-          />
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          <View style={styles.action}>{action}</View>
-        </View>
-        {children}
-      </GestureHandlerRootView>
-    </Modal>
+    <View style={[styles.page, safeArea]}>
+      <View style={styles.header}>
+        <IconButton
+          icon={X}
+          label={commonText.close}
+          variant="raised"
+          onPress={onClose}
+        />
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <View style={styles.action}>{action}</View>
+      </View>
+      {children}
+    </View>
   );
 }
 

@@ -10,7 +10,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../constants/text/common';
 import { colors, radii, sizes, space } from '../constants/theme';
-import { useOpenSheets } from '../stores/openSheets';
 import { AppText } from './AppText';
 import { InsideSheetContext } from './BareInput';
 import { IconButton } from './IconButton';
@@ -30,17 +29,15 @@ export interface SheetProps {
 }
 
 export function SheetPanel({
-  id,
   visible,
   title,
   onClose,
   tall = false,
   children,
-}: SheetProps & { id: string }) {
+}: SheetProps) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const isTopmost = useOpenSheets(ids => ids.at(-1) === id);
   const [timesDraggedAway, setTimesDraggedAway] = useState(0);
 
   useEffect(() => {
@@ -61,14 +58,7 @@ export function SheetPanel({
   };
 
   return (
-    <View
-      role="dialog"
-      aria-label={title}
-      aria-modal={isTopmost}
-      aria-hidden={!isTopmost}
-      onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, !visible && styles.untouchable]}
-    >
+    <>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -116,7 +106,7 @@ export function SheetPanel({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </>
   );
 }
 
