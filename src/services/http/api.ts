@@ -1,6 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import { useSession } from '../../stores/session';
-import { bearer, type SessionKeeper } from '../session/sessionKeeper';
+import type { SessionKeeper } from '../session/sessionKeeper';
+import { getAuthorizationHeader } from '../session/tokens';
 import { cancellation, hasStatus } from './ApiError';
 import type { HttpClient } from './client';
 
@@ -34,7 +35,7 @@ export function createApi({
   function headers(): Record<string, string> {
     const session = currentSession();
     return {
-      ...(session && bearer(session)),
+      ...(session && getAuthorizationHeader(session)),
       ...(dealershipId && { 'X-Dealership-Id': dealershipId }),
     };
   }

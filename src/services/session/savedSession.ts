@@ -10,8 +10,10 @@ import {
   type DealershipsState,
 } from '../../stores/dealerships';
 import type { SecureStorage } from '../device';
+import { tokensSchema, type Tokens } from './tokens';
 
 const SESSION_KEY = 'session';
+const PENDING_REVOCATIONS_KEY = 'pendingRevocations';
 const DEALERSHIPS_KEY = 'dealerships';
 const VERSION = 1;
 
@@ -32,7 +34,7 @@ const read = <Value>(
   stored.then(json => schema.parse(JSON.parse(json ?? ''))).catch(() => null);
 
 // Storage that refuses a write costs a sign-in at the next start, not this one.
-const carryOn = () => {};
+const ignoreWriteError = () => {};
 
 export async function loadSaved(keystore: SecureStorage) {
   const [session, saved] = await Promise.all([
@@ -47,7 +49,20 @@ export const saveSession = (keystore: SecureStorage, session: Session | null) =>
   (session
     ? keystore.set(SESSION_KEY, JSON.stringify(session))
     : keystore.remove(SESSION_KEY)
-  ).catch(carryOn);
+  ).catch(ignoreWriteError);
+
+export const loadPendingRevocations = async (keystore: SecureStorage) =>
+  (await read(keystore.get(PENDING_REVOCATIONS_KEY), z.array(tokensSchema))) ??
+  [];
+
+export const savePendingRevocations = (
+  keystore: SecureStorage,
+  revocations: Tokens[],
+) =>
+  (revocations.length > 0
+    ? keystore.set(PENDING_REVOCATIONS_KEY, JSON.stringify(revocations))
+    : keystore.remove(PENDING_REVOCATIONS_KEY)
+  ).catch(ignoreWriteError);
 
 export const saveDealerships = (
   userId: string | undefined,
@@ -59,4 +74,4 @@ export const saveDealerships = (
         JSON.stringify({ version: VERSION, userId, state }),
       )
     : AsyncStorage.removeItem(DEALERSHIPS_KEY)
-  ).catch(carryOn);
+  ).catch(ignoreWriteError);

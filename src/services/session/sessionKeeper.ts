@@ -1,15 +1,19 @@
-import { sessionSchema, type Session } from '@lotlight/domain/account';
+import type { Session } from '@lotlight/domain/account';
+import { onlineManager } from '@tanstack/react-query';
 import { NO_DEALERSHIPS, useDealerships } from '../../stores/dealerships';
 import { replaceSession, useSession } from '../../stores/session';
 import { wipeSavedQueries } from '../cache/persister';
 import type { Device } from '../device';
 import { hasStatus } from '../http/ApiError';
 import type { HttpClient } from '../http/client';
-import { loadSaved, saveDealerships, saveSession } from './savedSession';
-
-export const bearer = ({ sessionToken }: Session) => ({
-  Authorization: `Bearer ${sessionToken}`,
-});
+import {
+  loadPendingRevocations,
+  loadSaved,
+  saveDealerships,
+  savePendingRevocations,
+  saveSession,
+} from './savedSession';
+import { requestRefresh, revokeSession, type Tokens } from './tokens';
 
 export type SessionKeeper = ReturnType<typeof createSessionKeeper>;
 
@@ -18,45 +22,49 @@ export function createSessionKeeper(http: HttpClient, device: Device) {
   const renewals = new Map<string, Promise<void>>();
   let keystoreWrites = Promise.resolve();
 
-  // In order, or a slow write of new tokens could land after a sign-out.
-  const store = (session: Session | null) =>
-    (keystoreWrites = keystoreWrites.then(() =>
-      saveSession(device.secureStorage, session),
-    ));
+  /** Sessions signed out on this device that the server may still accept. */
+  let pendingRevocations: Tokens[] = [];
+
+  // Serialized, so that a slow write of new tokens cannot complete after a sign-out.
+  const queueKeystoreWrite = (write: () => Promise<void>) =>
+    (keystoreWrites = keystoreWrites.then(write));
+
+  const storeSession = (session: Session | null) =>
+    queueKeystoreWrite(() => saveSession(device.secureStorage, session));
+
+  function setPendingRevocations(revocations: Tokens[]) {
+    pendingRevocations = revocations;
+    return queueKeystoreWrite(() =>
+      savePendingRevocations(device.secureStorage, revocations),
+    );
+  }
+
+  async function revokePendingSessions() {
+    for (const tokens of pendingRevocations) {
+      if (await revokeSession(http, tokens)) {
+        await setPendingRevocations(
+          pendingRevocations.filter(other => other !== tokens),
+        );
+      }
+    }
+  }
 
   function change(session: Session | null, expired = false) {
     replaceSession(session, expired);
     useDealerships.setState(NO_DEALERSHIPS);
-    return store(session);
+    return storeSession(session);
   }
 
   const expire = () => change(null, true);
-
-  const requestTokens = async ({ refreshToken }: Session) =>
-    sessionSchema.parse(
-      await http.send({
-        method: 'POST',
-        url: '/auth/refresh',
-        data: { refreshToken },
-      }),
-    );
-
-  const requestLogout = (session: Session) =>
-    http.send({
-      method: 'POST',
-      url: '/auth/logout',
-      data: {},
-      headers: bearer(session),
-    });
 
   async function renew(old: Session) {
     const stillHeld = () =>
       useSession.getState().session?.refreshToken === old.refreshToken;
     try {
-      const session = await requestTokens(old);
+      const session = await requestRefresh(http, old);
       // Stored first: using the new tokens retires the old ones for good.
       if (stillHeld()) {
-        await store(session);
+        await storeSession(session);
       }
       if (stillHeld()) {
         useSession.setState({ session });
@@ -75,11 +83,16 @@ export function createSessionKeeper(http: HttpClient, device: Device) {
     expire,
     begin: (session: Session) => change(session),
 
-    /** Picks up where the last run stopped, without asking the server. */
+    /** Loads the saved session and dealerships without waiting for the server. */
     async restore() {
-      const { session, dealerships } = await loadSaved(device.secureStorage);
+      const [{ session, dealerships }, revocations] = await Promise.all([
+        loadSaved(device.secureStorage),
+        loadPendingRevocations(device.secureStorage),
+      ]);
       replaceSession(session);
       useDealerships.setState(dealerships);
+      pendingRevocations = revocations;
+      void revokePendingSessions();
     },
 
     /** Remembers the dealerships, and wipes the caches on leaving one. */
@@ -104,18 +117,28 @@ export function createSessionKeeper(http: HttpClient, device: Device) {
       }
     },
 
-    /** Signs out here at once, and on the server if it can be reached. */
+    /** Retries pending revocations on each reconnection. Returns the unsubscribe function. */
+    watchReconnection: () =>
+      onlineManager.subscribe(isOnline => {
+        if (isOnline) {
+          void revokePendingSessions();
+        }
+      }),
+
+    /** Signs out locally at once, and on the server as soon as it is reachable. */
     async signOut() {
       const { session } = useSession.getState();
-      await Promise.allSettled([
-        change(null),
-        session &&
-          requestLogout(session).catch(
-            error =>
-              hasStatus(error, 401) &&
-              requestTokens(session).then(requestLogout),
-          ),
-      ]);
+      if (session) {
+        const { sessionToken, refreshToken } = session;
+        await Promise.all([
+          setPendingRevocations([
+            ...pendingRevocations,
+            { sessionToken, refreshToken },
+          ]),
+          change(null),
+        ]);
+        await revokePendingSessions();
+      }
     },
   };
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import {
   aSession,
   settled,
@@ -11,6 +12,7 @@ import {
   useDealerships,
 } from '../../../stores/dealerships';
 import { replaceSession, useSession } from '../../../stores/session';
+import { createSessionKeeper } from '../sessionKeeper';
 
 let services, stopWatching;
 
@@ -92,4 +94,52 @@ test('signing out ends the session on the server, even with a stale token', asyn
   expect(logout.headers.Authorization).toBe(`Bearer ${renewed.sessionToken}`);
   expect(device.secureStorage.entries.size).toBe(0);
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+describe('after a sign-out that did not reach the server', () => {
+  beforeEach(async () => {
+    const signOut = services.keeper.signOut();
+    (await services.server.take('/auth/logout'))[0].fail();
+    await signOut;
+  });
+
+  const restartApp = () =>
+    createSessionKeeper(services.http, services.device).restore();
+
+  const takeLogoutHeaders = async () =>
+    (await services.server.take('/auth/logout')).map(
+      ({ headers }) => headers.Authorization,
+    );
+
+  test('a restart stays signed out', async () => {
+    await restartApp();
+    expect(useSession.getState().session).toBeNull();
+  });
+
+  test('a restart revokes the session', async () => {
+    await restartApp();
+    expect(await takeLogoutHeaders()).toEqual([
+      `Bearer ${services.session.sessionToken}`,
+    ]);
+  });
+
+  test('reconnecting revokes that session and not the next user’s', async () => {
+    await services.keeper.begin(aSession());
+    const unsubscribe = services.keeper.watchReconnection();
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(true);
+    unsubscribe();
+    expect(await takeLogoutHeaders()).toEqual([
+      `Bearer ${services.session.sessionToken}`,
+    ]);
+  });
+
+  test('tokens that the server rejects are deleted from the keystore', async () => {
+    const { server, device } = services;
+    await restartApp();
+    (await server.take('/auth/logout'))[0].refuse('unauthenticated');
+    (await server.take('/auth/refresh'))[0].refuse('unauthenticated');
+    await settled();
+    expect(device.secureStorage.entries.size).toBe(0);
+  });
 });
