@@ -3,9 +3,9 @@ import { App } from './App';
 import { name } from './app.json';
 import { nativeDevice } from './native';
 
-/** The native projects pass `apiUrl` from their build settings. */
-function Root({ apiUrl }) {
-  return <App device={nativeDevice} apiUrl={apiUrl} />;
+/** The native projects pass `apiUrl` and `appVersion` as initial props. */
+function Root({ apiUrl, appVersion }) {
+  return <App device={nativeDevice} apiUrl={apiUrl} appVersion={appVersion} />;
 }
 
 AppRegistry.registerComponent(name, () => Root);
