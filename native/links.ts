@@ -1,9 +1,22 @@
 import { Linking } from 'react-native';
 import { APP_LINK_PREFIX, type Links } from '../src/services/device';
 
+async function openExternalApp(url: string) {
+  // `canOpenURL` gives false negatives, so it only classifies a failure.
+  const opened = await Linking.openURL(url).then(
+    // The iOS simulator resolves to false for tel: instead of rejecting.
+    result => result !== false,
+    () => false,
+  );
+  // iOS reports the same failure when the user cancels its "Call…?" prompt.
+  if (!opened && !(await Linking.canOpenURL(url))) {
+    throw new Error(`No app handles the URL scheme "${url.split(':')[0]}"`);
+  }
+  return opened;
+}
+
 export const links: Links = {
-  // No `canOpenURL` first: it gives false negatives, and `openURL` rejects.
-  open: url => Linking.openURL(url),
+  open: openExternalApp,
   openSettings: () => Linking.openSettings(),
   initial: async () => (await Linking.getInitialURL()) ?? null,
   subscribe(listener) {

@@ -1,16 +1,34 @@
 import { Linking } from 'react-native';
 import { links } from '../links';
 
-it('opens a link that the system says it cannot', async () => {
+const PHONE_URL = 'tel:+13125550142';
+
+it('opens a URL for which canOpenURL gives a false negative', async () => {
+  Linking.openURL.mockResolvedValue(true);
   Linking.canOpenURL.mockResolvedValue(false);
-  await links.open('tel:+13125550142');
-  expect(Linking.openURL).toHaveBeenCalledWith('tel:+13125550142');
+  expect(await links.open(PHONE_URL)).toBe(true);
+  expect(Linking.openURL).toHaveBeenCalledWith(PHONE_URL);
 });
 
-it('rejects when no app takes the link', async () => {
-  Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
+it('resolves to false when the user cancels the iOS call prompt', async () => {
+  Linking.openURL.mockRejectedValue(new Error('Unable to open URL'));
+  Linking.canOpenURL.mockResolvedValue(true);
+  expect(await links.open(PHONE_URL)).toBe(false);
+});
+
+it('rejects when no app handles the URL', async () => {
+  Linking.openURL.mockRejectedValue(new Error('No Activity found'));
+  Linking.canOpenURL.mockResolvedValue(false);
   await expect(links.open('mailto:dana@example.com')).rejects.toThrow(
-    'No Activity found',
+    'No app handles the URL scheme "mailto"',
+  );
+});
+
+it('rejects on the iOS simulator, where openURL resolves to false', async () => {
+  Linking.openURL.mockResolvedValue(false);
+  Linking.canOpenURL.mockResolvedValue(false);
+  await expect(links.open(PHONE_URL)).rejects.toThrow(
+    'No app handles the URL scheme "tel"',
   );
 });
 

@@ -14,6 +14,8 @@ const DEFAULT_SCRIPT = {
   initialLink: null as string | null,
   /** Schemes that no app takes, such as "tel". */
   missingApps: [] as string[],
+  /** The user cancels the system's confirmation of each link. */
+  cancelsLinks: false,
   cameraAllowed: true,
   hasCamera: true,
   storageFull: false,
@@ -60,9 +62,13 @@ export function createTestDevice(given: Partial<typeof DEFAULT_SCRIPT> = {}) {
     links: {
       async open(url) {
         if (script.missingApps.some(app => url.startsWith(`${app}:`))) {
-          throw new Error('No app opens this link');
+          throw new Error(`No app handles the URL ${url}`);
+        }
+        if (script.cancelsLinks) {
+          return false;
         }
         openedLinks.push(url);
+        return true;
       },
       async openSettings() {
         openedLinks.push('app-settings:');

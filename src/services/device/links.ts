@@ -2,8 +2,11 @@
 export const APP_LINK_PREFIX = 'com.lotlight.app://';
 
 export interface Links {
-  /** Opens a tel:, mailto:, sms: or web address. Rejects if no app takes it. */
-  open(url: string): Promise<void>;
+  /**
+   * Opens a tel:, mailto:, sms: or http(s) URL. Resolves to false if the user
+   * cancels the system's confirmation, and rejects if no app handles `url`.
+   */
+  open(url: string): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** The link that started the app, if one did. */
