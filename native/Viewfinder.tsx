@@ -1,6 +1,7 @@
 import {
   useEffect,
   useEffectEvent,
+  useRef,
   useState,
   useSyncExternalStore,
 } from 'react';
@@ -12,6 +13,7 @@ import {
   usePhotoOutput,
   type CameraDevice,
   type CameraPhotoOutput,
+  type CameraRef,
 } from 'react-native-vision-camera';
 import type { CameraHandle, ViewfinderProps } from '../src/services/device';
 import { consume, saveAsPhoto, toFrame } from './images';
@@ -23,7 +25,7 @@ function watchAppState(onChange: () => void) {
 
 const isInForeground = () => AppState.currentState !== 'background';
 
-function handleFor(
+function createCameraHandle(
   device: CameraDevice,
   output: CameraPhotoOutput,
 ): CameraHandle {
@@ -47,6 +49,7 @@ export function Viewfinder({
   onReady,
   onUnavailable,
 }: ViewfinderProps) {
+  const cameraRef = useRef<CameraRef>(null);
   const [device, setDevice] = useState<CameraDevice>();
   const [running, setRunning] = useState(false);
   const inForeground = useSyncExternalStore(watchAppState, isInForeground);
@@ -63,25 +66,33 @@ export function Viewfinder({
     );
   }, []);
 
+  // Even "off" is an error for a camera that is stopped or has no torch.
+  const canSetTorch = running && inForeground && device?.hasTorch;
+  useEffect(() => {
+    if (canSetTorch) {
+      // Not the `torchMode` prop, which reports a failure as a camera error.
+      // CameraX rejects every torch request that a later one supersedes.
+      cameraRef.current?.controller
+        ?.setTorchMode(torch ? 'on' : 'off')
+        .catch(() => {});
+    }
+  }, [canSetTorch, torch]);
+
   if (!device) {
     return null;
   }
 
   const handleStarted = () => {
     setRunning(true);
-    onReady(handleFor(device, output));
+    onReady(createCameraHandle(device, output));
   };
-
-  // Even "off" is an error for a camera that is stopped or has no torch.
-  const canSetTorch = running && inForeground && device.hasTorch;
-  const torchMode = torch ? 'on' : 'off';
 
   return (
     <Camera
+      ref={cameraRef}
       device={device}
       outputs={[output]}
       isActive={inForeground}
-      torchMode={canSetTorch ? torchMode : undefined}
       // Whoever frames a photo must see all of it.
       resizeMode={purpose === 'photos' ? 'contain' : 'cover'}
       // Android's default surface ignores rounded corners and fading.

@@ -38,7 +38,19 @@ const capturePhoto = jest.fn(async () =>
   disposable({ toImageAsync: async () => nativeImage(4032, 3024) }),
 );
 
-async function show(backCamera) {
+const setTorchMode = jest.fn();
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  setTorchMode.mockReset().mockResolvedValue(undefined);
+});
+
+function setAppState(state) {
+  AppState.currentState = state;
+  act(() => AppState.addEventListener.mock.lastCall[1]());
+}
+
+async function renderViewfinder(backCamera) {
   usePhotoOutput.mockReturnValue({ capturePhoto });
   getDefaultCameraDevice.mockResolvedValue(backCamera);
   const handlers = { onReady: jest.fn(), onUnavailable: jest.fn() };
@@ -46,15 +58,16 @@ async function show(backCamera) {
     <Suspense>
       <camera.Viewfinder purpose="photos" torch {...handlers} />
     </Suspense>,
+    { createNodeMock: () => ({ controller: { setTorchMode } }) },
   );
   return handlers;
 }
 
-const preview = () => screen.UNSAFE_getByType('Camera');
+const getPreview = () => screen.UNSAFE_getByType('Camera');
 
-async function start(backCamera = { hasTorch: true }) {
-  const handlers = await show(backCamera);
-  fireEvent(await waitFor(preview), 'started');
+async function startCamera(backCamera = { hasTorch: true }) {
+  const handlers = await renderViewfinder(backCamera);
+  fireEvent(await waitFor(getPreview), 'started');
   return { ...handlers, handle: handlers.onReady.mock.lastCall[0] };
 }
 
@@ -77,7 +90,7 @@ it.each([true, false])('passes on the first answer, %s', async answer => {
 });
 
 it('keeps a photo as a JPEG of 1600 px, and frees its memory', async () => {
-  const { handle } = await start();
+  const { handle } = await startCamera();
   const file = await handle.takePhoto(PHOTO_FORMAT);
   expect(savedAs(file)).toEqual({
     width: 1600,
@@ -89,14 +102,14 @@ it('keeps a photo as a JPEG of 1600 px, and frees its memory', async () => {
 });
 
 it('rejects when the disk is full, and still frees the memory', async () => {
-  const { handle } = await start();
+  const { handle } = await startCamera();
   writeImage.mockRejectedValueOnce(new Error('ENOSPC'));
   await expect(handle.takePhoto(PHOTO_FORMAT)).rejects.toThrow('ENOSPC');
   expect(liveImages.size).toBe(0);
 });
 
 it('grabs frames without the shutter sound', async () => {
-  const { handle } = await start();
+  const { handle } = await startCamera();
   const { bytes, ...layout } = await handle.grabFrame(400);
   expect(layout).toEqual({
     width: 400,
@@ -110,30 +123,42 @@ it('grabs frames without the shutter sound', async () => {
 });
 
 it('is unavailable without a back camera', async () => {
-  const { onUnavailable } = await show(undefined);
+  const { onUnavailable } = await renderViewfinder(undefined);
   await waitFor(() => expect(onUnavailable).toHaveBeenCalled());
 });
 
 it('is unavailable when the camera fails', async () => {
-  const { onUnavailable } = await start();
-  fireEvent(preview(), 'error', new Error('Camera in use'));
+  const { onUnavailable } = await startCamera();
+  fireEvent(getPreview(), 'error', new Error('Camera in use'));
   expect(onUnavailable).toHaveBeenCalled();
 });
 
-it('leaves the torch alone on a camera without one', async () => {
-  const { handle } = await start({ hasTorch: false });
+it('keeps running when a torch request fails', async () => {
+  setTorchMode.mockRejectedValue(new Error('OperationCanceledException'));
+  const { onUnavailable } = await startCamera();
+  expect(setTorchMode).toHaveBeenCalledWith('on');
+  expect(onUnavailable).not.toHaveBeenCalled();
+});
+
+it('sets no torch mode on a camera without a torch', async () => {
+  const { handle } = await startCamera({ hasTorch: false });
   expect(handle.hasTorch).toBe(false);
-  expect(preview().props.torchMode).toBeUndefined();
+  expect(setTorchMode).not.toHaveBeenCalled();
 });
 
 it('stops in the background', async () => {
-  await start();
-  expect(preview().props).toMatchObject({ isActive: true, torchMode: 'on' });
-  AppState.currentState = 'background';
-  act(() => AppState.addEventListener.mock.lastCall[1]());
-  expect(preview().props).toMatchObject({
-    isActive: false,
-    torchMode: undefined,
-  });
-  AppState.currentState = 'active';
+  await startCamera();
+  expect(getPreview().props.isActive).toBe(true);
+  setAppState('background');
+  expect(getPreview().props.isActive).toBe(false);
+});
+
+it('restores the torch when it restarts in the foreground', async () => {
+  await startCamera();
+  setAppState('background');
+  fireEvent(getPreview(), 'stopped');
+  setAppState('active');
+  expect(setTorchMode).toHaveBeenCalledTimes(1);
+  fireEvent(getPreview(), 'started');
+  expect(setTorchMode.mock.calls).toEqual([['on'], ['on']]);
 });
