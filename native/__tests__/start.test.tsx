@@ -1,13 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
-const mockTooEarly = name => {
-  throw new Error(`${name} was evaluated at start`);
-};
+// Jest evaluates every static import, so this covers the signed-in screens too.
+const mockRecordEvaluation = jest.fn();
 
-jest.mock('react-native-vision-camera', () => mockTooEarly('The camera'));
-jest.mock('react-native-nitro-image', () => mockTooEarly('The resizer'));
-jest.mock('@zxing/library', () => mockTooEarly('The barcode reader'));
+jest.mock('react-native-vision-camera', () => mockRecordEvaluation('camera'));
+jest.mock('react-native-nitro-image', () => mockRecordEvaluation('resizer'));
+jest.mock('@zxing/library', () => mockRecordEvaluation('barcode reader'));
+jest.mock('react-native-chart-kit/v2', () => mockRecordEvaluation('chart'));
 
 jest.mock('@d11/react-native-fast-image', () => 'FastImage');
 jest.mock('react-native-image-picker', () => ({}));
@@ -19,14 +19,17 @@ jest.mock(
   () => require('../../test/device/nativeLibraries').fileAccess,
 );
 
-it('starts on the real device without evaluating camera or barcode code', async () => {
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index');
-  const [name, provideRoot] = register.mock.lastCall;
-  const Root = provideRoot();
-  render(<Root apiUrl="https://api.lotlight.test" />);
-  expect(name).toBe('Lotlight');
-  expect(
-    await screen.findByRole('button', { name: 'Sign in' }),
-  ).toBeOnTheScreen();
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../index');
+const [componentName, getRootComponent] = registerComponent.mock.lastCall;
+
+it('registers the component name that the native projects start', () => {
+  expect(componentName).toBe('Lotlight');
+});
+
+it('starts without evaluating camera, barcode or chart code', async () => {
+  const Root = getRootComponent();
+  render(<Root apiUrl="https://api.lotlight.test" appVersion="1.2.3" />);
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(mockRecordEvaluation).not.toHaveBeenCalled();
 });
