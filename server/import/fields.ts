@@ -31,6 +31,7 @@ export const FIELD_LABELS = {
   inStockOn: 'Date in stock',
   age: 'Days in stock',
   status: 'Status',
+  isSold: 'Sold (yes or no)',
   soldPrice: 'Sold price',
   soldOn: 'Date sold',
   /** Marks a file that Lotlight wrote itself. */

@@ -3,7 +3,7 @@ import { LIMITS } from '@lotlight/domain/limits';
 import { groupDigits } from '@lotlight/domain/numbers';
 import { cleanCell, quoted } from './cells/text';
 import { knownHeader } from './columns/header';
-import { layoutOf, type Column, type Layout } from './columns/layout';
+import { detectLayout, type Column, type Layout } from './columns/layout';
 import type { Choices, Field } from './fields';
 import { readSheets, type FileSource } from './file/readSheets';
 import { tooLarge, type Row } from './file/table';
@@ -11,7 +11,7 @@ import { mapInTurns } from './pace';
 import { habitsOf } from './rows/habits';
 import { readCar, type CarRow, type SkippedRow } from './rows/readCar';
 import type { Lot } from './rows/RowReader';
-import { isFurniture, shapeCheck } from './rows/shape';
+import { isNonDataRow, shapeCheck } from './rows/shape';
 
 export interface StockFile {
   columns: Column[];
@@ -49,7 +49,7 @@ async function readLayout(source: FileSource, { encoding }: Choices) {
       'The file is empty. Export the stock list again.',
     );
   }
-  const layout = layoutOf(sheet.rows);
+  const layout = detectLayout(sheet.rows);
   if (layout.rows.length > LIMITS.importRows) {
     throw tooLarge(`${groupDigits(LIMITS.importRows)} rows`);
   }
@@ -101,7 +101,7 @@ export async function openStockFile(
   const needsOwner = missing.isUnusable || (!layout.header && !choices.columns);
 
   function readRow(row: Row) {
-    if (isFurniture(row, layout)) {
+    if (isNonDataRow(row, layout)) {
       return [];
     }
     const reason = shapeProblem(row);

@@ -139,3 +139,23 @@ test('the same file imported twice at once adds each car once', async () => {
     [120, 0, 0, 0],
   ]);
 });
+
+describe.each([
+  [
+    { Vehicle: '2019 Dodge Durango GT Plus' },
+    { model: 'Durango', trim: 'GT Plus' },
+  ],
+  [{ Make: 'DODG' }, { make: 'Dodge' }],
+])('a row with a VIN and %j', (cells, expected) => {
+  const rows = [{ VIN: DURANGO, ...cells }];
+
+  test(`is saved as ${JSON.stringify(expected)}`, async () => {
+    await owner.import(rows);
+    expect(await owner.cars()).toMatchObject([expected]);
+  });
+
+  test('is unchanged by a second import', async () => {
+    await owner.import(rows);
+    expect(await owner.import(rows)).toMatchObject({ unchanged: 1 });
+  });
+});

@@ -9,10 +9,18 @@ test.each([
   ['Price', '1.95e4', { priceCents: 1_950_000 }],
   ['Price', '$5,500 OBO', { priceCents: 550_000 }],
   ['Price', 'Call for price', { priceCents: undefined }],
+  ['Price', 'Call 555-0100', { priceCents: undefined }],
+  ['Price', '.00', { priceCents: undefined }],
+  ['Price', '$6,995*', { priceCents: 699_500 }],
+  ['Price', 'SOLD', { priceCents: undefined, status: 'sold' }],
   ['Price', 'NULL', { priceCents: undefined }],
   ['Mileage', '48,208 mi', { mileage: 48_208 }],
+  ['Mileage', '48208.000', { mileage: 48_208 }],
+  ['Mileage', '~180,000', { mileage: 180_000 }],
+  ['Mileage', '101,000 TMU', { mileage: 101_000 }],
   ['Mileage', '48k', { mileage: 48_000 }],
   ['Mileage', 'EXEMPT', { mileage: undefined }],
+  ['Year', '0', { year: undefined }],
   ['Year', '2016.0', { year: 2016 }],
   ['Year', "'98", { year: 1998 }],
   ['Stock', '00042', { stockNumber: '00042' }],
@@ -30,6 +38,9 @@ test.each([
   ['VIN', 'PENDING', { vin: undefined, chassisNumber: undefined }],
   ['Serial No.', DURANGO, { vin: DURANGO, chassisNumber: undefined }],
   ['Make', 'DODGE', { make: 'Dodge' }],
+  ['Make', 'FORD TRUCK', { make: 'Ford' }],
+  ['Vehicle', "'09 Chevy Malibu", { year: 2009, make: 'Chevrolet' }],
+  ['Vehicle', '16 ft trailer', { year: undefined, make: undefined }],
   ['Make', 'bmw', { make: 'BMW' }],
   ['Make', 'MERCEDES BENZ', { make: 'Mercedes-Benz' }],
   ['Model', 'SANTA FE', { model: 'Santa Fe' }],
@@ -70,6 +81,10 @@ test.each([
     'A roomy wagon, quiet on the road, and ready for summer.',
     { features: undefined },
   ],
+  ['Options', 'Quick, quiet, and a very roomy SUV.', { features: undefined }],
+  ['Engine', 'gasoline', { specs: { engine: undefined } }],
+  ['Sold?', 'Yes', { status: 'sold' }],
+  ['Sold?', 'no', { status: undefined }],
   ['Age', '1,204 days', { ageDays: 1204 }],
   ['Status', 'Sale Pending', { status: 'pending' }],
   ['Status', 'S', { status: undefined }],
@@ -205,4 +220,9 @@ test.each([
     values,
     notes: [expect.stringContaining(note)],
   });
+});
+
+test('an age of 0 replaces an ambiguous date', async () => {
+  const { values } = await readRow({ 'Inventory Date': '01/02/2026', Age: 0 });
+  expect(values).toMatchObject({ ageDays: 0, inStockOn: undefined });
 });

@@ -1,5 +1,5 @@
 import { vinEnding } from '../../../test/support/cars';
-import { meaningOf } from '../columns/heading';
+import { matchHeading } from '../columns/heading';
 import { COLUMN_NAMES } from '../columns/names';
 import { csv, open, readRow } from './files';
 
@@ -13,6 +13,12 @@ test.each([
   ['Int_Color_Generic', 'interiorColor'],
   ['SpecialPrice', 'price'],
   ['Asking Price ($)', 'price'],
+  ['Inet Prc', 'price'],
+  ['Price /\n% Mkt', 'price'],
+  ['VEHICLES_Price_Asking', 'price'],
+  ['Ext Clr', 'exteriorColor'],
+  ['Days In Inv', 'age'],
+  ['Mileage (approx)', 'mileage'],
   ['price_usd', 'price'],
   ['Mileage in km', 'mileage'],
   ['Année', 'year'],
@@ -20,13 +26,13 @@ test.each([
   ['Date In Stock (mm/dd/yyyy)', 'inStockOn'],
   ['days_on_lot', 'age'],
 ])('%s holds the %s', (heading, field) => {
-  expect(meaningOf(heading).field).toBe(field);
+  expect(matchHeading(heading).field).toBe(field);
 });
 
 test('no name is claimed by two fields', () => {
   for (const [field, names] of Object.entries(COLUMN_NAMES)) {
     for (const name of names.split(',')) {
-      expect([name, meaningOf(name).field]).toEqual([name, field]);
+      expect([name, matchHeading(name).field]).toEqual([name, field]);
     }
   }
 });
@@ -48,6 +54,9 @@ test.each([
   'Down Payment',
   'Price per month',
   'Price ($/mo)',
+  'Price ($k)',
+  'Price ($000)',
+  'Inv Price',
   'Price %',
 ])('%s is never the price', async heading => {
   const file = await open(
@@ -140,4 +149,43 @@ test('a row of units under the header applies to its columns', async () => {
   expect(rows).toEqual([
     { row: 3, reason: expect.stringContaining('is in kilometers') },
   ]);
+});
+
+test('an Internet Special flag is not a price of $1', async () => {
+  const { values } = await readRow({ InternetSpecial: 1, Price: 9500 });
+  expect(values.priceCents).toBe(950_000);
+});
+
+test.each([
+  [{ store_code: 'S1' }, 'G7'],
+  [{}, undefined],
+])(
+  'beside the columns %j, id gives the stock number %s',
+  async (cells, expected) => {
+    const { rows } = await open(
+      csv([{ vin: vinEnding(1), id: 'G7', ...cells }]),
+    );
+    expect(rows[0].values.stockNumber).toBe(expected);
+  },
+);
+
+test('VINs under an unknown heading are detected by content', async () => {
+  const { values } = await readRow({ 'Ident.': vinEnding(1) });
+  expect(values.vin).toBe(vinEnding(1));
+});
+
+test('a Description of year, make and model identifies the vehicle', async () => {
+  const { rows } = await open('Stock,Description\nA1,2016 Honda Fit');
+  expect(rows[0].values).toMatchObject({
+    year: 2016,
+    make: 'Honda',
+    model: 'Fit',
+    description: undefined,
+  });
+});
+
+test('the last 6 characters of the VIN are not a chassis number', async () => {
+  const vin = vinEnding(1);
+  const { values } = await readRow({ VIN: vin, 'Last 6': vin.slice(-6) });
+  expect(values).toMatchObject({ vin, chassisNumber: undefined });
 });

@@ -123,6 +123,21 @@ test('a row whose cells have slipped is skipped, not misread', async () => {
   ]);
 });
 
+test.each([
+  ['Condition,Stock,Make\nAverage,A1,Honda', 'A1'],
+  ['Stock,Price\nSUM001,9500', 'SUM001'],
+  ['Stock,Price\nA1,9500\n1 records listed.', 'A1'],
+])('only summary rows are dropped from %j', async (content, stockNumber) => {
+  expect(await valuesIn(content)).toMatchObject([{ stockNumber }]);
+});
+
+test('a price that fails to decode reports the encoding', async () => {
+  const bytes = Buffer.from('Stock,Price\nA1,£9500', 'latin1');
+  expect(await valuesIn(bytes)).toEqual([
+    { row: 2, reason: expect.stringMatching(/^Price .* encoding/) },
+  ]);
+});
+
 test('a second sheet of cars is named', async () => {
   const { warnings } = await open(await workbook(TABLE, TABLE));
   expect(warnings).toEqual([expect.stringContaining('"Sheet 2" is not read')]);

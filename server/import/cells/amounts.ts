@@ -9,15 +9,19 @@ import { quoted, shorten } from './text';
 import { currencyIn } from './units';
 
 const LONGEST_NUMBER = 40;
-const MACHINE_NUMBER = /^\d+(\.\d{4,}|(\.\d+)?e[+-]?\d{1,2})$/i;
+/** As programs write numbers: 19499.990000000002, 8208.000, .00 and 1.95e4. */
+const MACHINE_NUMBER =
+  /^(\d+\.\d{4,}|(\d{4,}|0)\.\d{3}|\.0+|\d+(\.\d+)?e[+-]?\d{1,2})$/i;
+const PRICE_QUALIFIER = / ?(obo|ono|firm|,-|\*+)$/i;
+const MILEAGE_QUALIFIER = /^(~|approx\.?) ?| ?\(?(tmu|exempt|actual)\)?$/gi;
 const THOUSANDS_DOT = /(?<=\d)\.(?=\d{3}(?!\d))/g;
 
 /** Whether a number settles that its file writes a thousand as "1.000". */
 export const groupsWithDots = (text: string) =>
   /\d\.\d{3}[.,]\d|\d,\d\d?(?![\d,])/.test(text);
 
-/** Undoes what programs do to a number: 1.95e4, 19499.990000000002. */
-function asTyped(text: string, dotsGroup = false): string {
+/** Rewrites `text` in a notation that readMoney and readDistance accept. */
+function normalizeNumber(text: string, dotsGroup = false): string {
   const digits = shorten(text.normalize('NFKC'), LONGEST_NUMBER);
   if (MACHINE_NUMBER.test(digits)) {
     return Number(digits).toFixed(2);
@@ -35,8 +39,8 @@ function atMost(
 
 /** In cents. Words alone, like "Call for price", are no price. */
 export function readPrice(text: string, dotsGroup: boolean): Reading<number> {
-  const amount = asTyped(text, dotsGroup).replace(/ ?(obo|ono|firm|,-)$/i, '');
-  if (!/\d/.test(amount)) {
+  const amount = normalizeNumber(text, dotsGroup).replace(PRICE_QUALIFIER, '');
+  if (!/\d/.test(amount) || /^call\b/i.test(amount)) {
     return { value: 0 };
   }
   const word = /[a-z]{3}\$?/i.exec(amount)?.[0];
@@ -52,7 +56,10 @@ export function readPrice(text: string, dotsGroup: boolean): Reading<number> {
 
 /** Words alone, like "EXEMPT" or "TMU", are no mileage. */
 export function readMileage(text: string, dotsGroup: boolean): Reading<number> {
-  const distance = asTyped(text, dotsGroup);
+  const distance = normalizeNumber(text, dotsGroup).replace(
+    MILEAGE_QUALIFIER,
+    '',
+  );
   return atMost(
     /\d/.test(distance) ? readDistance(distance) : { value: 0 },
     LIMITS.mileage,
@@ -62,7 +69,9 @@ export function readMileage(text: string, dotsGroup: boolean): Reading<number> {
 
 /** "4", "4.0", "4dr" or "1,204 days". */
 export function readCount(text: string, limit: number): Reading<number> {
-  const digits = /^(\d+|\d[,. ]\d{3})([.,]00?)?[\sa-z-]*$/i.exec(asTyped(text));
+  const digits = /^(\d+|\d[,. ]\d{3})([.,]00?)?[\sa-z-]*$/i.exec(
+    normalizeNumber(text),
+  );
   const value = Number(digits?.[1]?.replace(/\D/, ''));
   return value <= limit
     ? { value }
@@ -76,6 +85,9 @@ export const fullYear = (twoDigits: number, latest: number) =>
   latest - ((latest - twoDigits) % 100);
 
 export function readYear(text: string, thisYear: number): Reading<number> {
+  if (text === '0') {
+    return { value: 0 };
+  }
   const short = /^['’]?(\d\d)$/.exec(text)?.[1];
   const value = short
     ? fullYear(Number(short), thisYear + 2)

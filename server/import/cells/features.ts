@@ -21,12 +21,12 @@ function splitList(text: string): string[] {
   return items;
 }
 
-/** A sentence has commas too; its pieces go on in lower case, to a full stop. */
+/** Detects a sentence split at its commas: lower-case items and a full stop. */
 function isProse(items: string[]) {
   const continuing = items.filter(item => /^[a-z]+\b/.test(item));
   return (
     continuing.length * 2 >= items.length &&
-    items.some(item => /[a-z]{3}[.!]( |$)/.test(item))
+    items.some(item => /[a-z]{3}[.!]([ "]|$)/i.test(item))
   );
 }
 

@@ -12,6 +12,10 @@ const MAKES = new Map([
   ['mercedes', 'Mercedes-Benz'],
 ]);
 
+const MAX_MAKE_CODE_LENGTH = 5;
+const TITLE =
+  /^(?:(?:new|used|certified|pre-owned) )*(?:(\d{4}|['’]?\d\d) )?(.*)$/i;
+
 /** Words that the rule in `calmWord` would get wrong. */
 const SPELLINGS = new Map(
   `Air All Bay Bed Bel Big Box Bus Cab Can Car Del Eco Eos Fe Fit Fox Gas Ion
@@ -47,18 +51,30 @@ export const calmWords = (text: string) => recase(text, capitalised);
 
 export const isKnownMake = (text: string) => MAKES.has(squash(text));
 
-export const makeSpelling = (text: string) =>
-  MAKES.get(squash(text)) ?? calmName(text);
+/** Dealer management systems list "FORD TRUCK" as a make of its own. */
+export const normalizeMake = (text: string) =>
+  MAKES.get(squash(text)) ??
+  MAKES.get(squash(text).replace(/trucks?$/, '')) ??
+  calmName(text);
 
-/** "2019 Land Rover Discovery HSE" in its parts; the model keeps the trim. */
-export function splitTitle(title: string) {
-  const [, year, name = ''] =
-    /^(?:(?:new|used|certified|pre-owned) )*(?:(\d{4}) )?(.*)$/i.exec(title) ??
-    [];
+/** Whether `text` is a code for `make`, as "DODG" and "DG" are for Dodge. */
+export function isMakeCode(text: string, make: string): boolean {
+  const letters = [...squash(text)];
+  return (
+    letters.length <= MAX_MAKE_CODE_LENGTH &&
+    !isKnownMake(text) &&
+    new RegExp(`^${letters.join('.*')}`).test(squash(make))
+  );
+}
+
+/** Splits "2019 Land Rover Discovery HSE". `model` includes the trim. */
+export function parseTitle(title: string) {
+  const [, year, name = ''] = TITLE.exec(title) ?? [];
   const words = name.split(' ');
   const makeLength = isKnownMake(words.slice(0, 2).join('')) ? 2 : 1;
   const make = words.slice(0, makeLength).join(' ');
-  return year || isKnownMake(make)
+  // Two digits are a year only before a known make: "16 ft trailer" has none.
+  return year?.length === 4 || isKnownMake(make)
     ? { year, make, model: words.slice(makeLength).join(' ') }
     : {};
 }

@@ -79,7 +79,7 @@ const STATUSES: Glossary<VehicleStatus> = [
     'pending',
   ],
   [
-    /^(avail(able)?|in.?(stock|inventory)|active|for sale|on (the )?lot|unsold)\b/i,
+    /^(avail(able)?|in.?(stock|inventory)|active|for.?sale|on (the )?lot|unsold)\b/i,
     'available',
   ],
 ];

@@ -1,6 +1,6 @@
 import { findVin } from '@lotlight/domain/vin';
 import { HEADER_ROWS, type Row } from '../file/table';
-import { meaningOf } from './heading';
+import { matchHeading } from './heading';
 
 /** The first item with the highest score, if any scores above zero. */
 export function bestBy<T>(items: T[], score: (item: T) => number) {
@@ -11,7 +11,9 @@ export function bestBy<T>(items: T[], score: (item: T) => number) {
 
 /** How many fields a row names. One name alone is chance, unless it is "VIN". */
 export function headerScore(cells: string[]): number {
-  const fields = new Set(cells.flatMap(cell => meaningOf(cell)?.field ?? []));
+  const fields = new Set(
+    cells.flatMap(cell => matchHeading(cell)?.field ?? []),
+  );
   const identifiesCars = (
     ['vin', 'chassisNumber', 'stockNumber', 'make', 'model', 'title'] as const
   ).some(field => fields.has(field));

@@ -11,14 +11,16 @@ export interface Meaning {
 const LONGEST_HEADING = 80;
 
 const SPELLINGS: [RegExp, string][] = [
-  [/colour/g, 'color'],
+  [/colour|clr/g, 'color'],
+  [/prc$/, 'price'],
+  [/^inv(?=date|age|status)|(?<=in)inv$/, 'inventory'],
   [/description/g, 'desc'],
   [/(?<=stock|stk|vin|unit|serial|chassis|frame)(no|nr|nbr|num)$/, 'number'],
   [/^(no|num)(?=of|doors)/, 'number'],
   [/(?<=door|cylinder|seat)(ct|cnt)$/, 'count'],
 ];
 
-export const nameKey = (heading: string) =>
+export const normalizeHeading = (heading: string) =>
   SPELLINGS.reduce(
     (key, [spelling, usual]) => key.replace(spelling, usual),
     heading
@@ -33,13 +35,16 @@ const MEANINGS = new Map<string, Meaning>(
   FIELDS.flatMap(field =>
     COLUMN_NAMES[field]
       .split(',')
-      .map((name, rank) => [nameKey(name), { field, rank }] as const),
+      .map((name, rank) => [normalizeHeading(name), { field, rank }] as const),
   ),
 );
 
-const SUBJECT = /^(vehicle|veh|car|inventory)/;
+const SUBJECT = /^(vehicles?|veh|car|inventory)/;
 const LAST_WORD = /^(.+?)(?:[\s_,]+in)?[\s_,([]+([^\s_()[\]]+)[)\]]?\W*$/;
-const HARMLESS_REMARK = /^(days|l|required|optional|[dmy/.-]{6,10})$/i;
+const IGNORED_SUFFIX =
+  /^(days|l|required|optional|approx\.?|actual|firm|obo|[dmy/.-]{6,10})$/i;
+/** A rate or a multiplier, as in "$/mo", "$k" and "$000", changes the meaning. */
+const RATE_OR_MULTIPLIER = /[/\d]|\b[km]\b/i;
 
 const spaced = (heading: string) =>
   heading.trim().replace(/(?<=[a-z])(?=[A-Z])/g, ' ');
@@ -51,22 +56,23 @@ export const unitsOf = (heading: string) => ({
 });
 
 /** "Price (USD)" and "odometer_km" lose their unit; "Price (cost)" does not. */
-function withoutUnit(heading: string): string {
+function stripUnit(heading: string): string {
   const [, name, word] = LAST_WORD.exec(spaced(heading)) ?? [];
   const isUnit =
     word &&
-    (HARMLESS_REMARK.test(word) ||
-      (!word.includes('/') && (currencyIn(word) || distanceUnitIn(word))));
+    (IGNORED_SUFFIX.test(word) ||
+      (!RATE_OR_MULTIPLIER.test(word) &&
+        (currencyIn(word) || distanceUnitIn(word))));
   return name && isUnit ? name : heading;
 }
 
 function lookUp(heading: string) {
-  const key = nameKey(heading);
+  const key = normalizeHeading(heading);
   return MEANINGS.get(key) ?? MEANINGS.get(key.replace(SUBJECT, ''));
 }
 
-export function meaningOf(heading: string): Meaning | undefined {
+export function matchHeading(heading: string): Meaning | undefined {
   return heading.length > LONGEST_HEADING
     ? undefined
-    : (lookUp(heading) ?? lookUp(withoutUnit(heading)));
+    : (lookUp(heading) ?? lookUp(stripUnit(heading)));
 }

@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
-import { isValidVin, normalizeVin } from '@lotlight/domain/vin';
-import { isKnownMake } from '../cells/names';
-import { cleanCell } from '../cells/text';
+import { cleanCell, oneLine } from '../cells/text';
 import { currencyIn, distanceUnitIn } from '../cells/units';
 import type { Field } from '../fields';
 import type { Row } from '../file/table';
+import { detectFields } from './detectFields';
 import { findHeader } from './header';
-import { meaningOf, nameKey } from './heading';
+import { normalizeHeading } from './heading';
 
 export interface Column {
   heading: string;
@@ -27,26 +26,6 @@ const SAMPLED_ROWS = 50;
 const EXAMPLES = 3;
 const SHOWN_LENGTH = 80;
 
-/** Only what cannot be mistaken: a bare amount may be a price, cost or mileage. */
-const TELLING_CONTENT: [Field, (cell: string) => boolean][] = [
-  ['vin', cell => isValidVin(normalizeVin(cell))],
-  ['make', isKnownMake],
-  ['year', cell => /^(19[5-9]|20[0-4])\d$/.test(cell)],
-];
-
-function fieldsByContent(samples: string[][]): (Field | null)[] {
-  const fields: (Field | null)[] = samples.map(() => null);
-  for (const [field, fits] of TELLING_CONTENT) {
-    const [only, another] = samples.filter(
-      cells => cells.filter(fits).length > cells.length * 0.7,
-    );
-    if (only && !another) {
-      fields[samples.indexOf(only)] = field;
-    }
-  }
-  return fields;
-}
-
 /** By column, if this is a row of units such as "CAD" and "km" under the header. */
 const unitsIn = (cells: string[]) =>
   cells.some(cell => /\d/.test(cell))
@@ -59,7 +38,7 @@ const unitsIn = (cells: string[]) =>
 
 const shown = (text: string) => text.slice(0, SHOWN_LENGTH).toWellFormed();
 
-export function layoutOf(allRows: Row[]): Layout {
+export function detectLayout(allRows: Row[]): Layout {
   const header = findHeader(allRows);
   const below = header ? allRows.slice(allRows.indexOf(header) + 1) : allRows;
   const units = header ? unitsIn(below[0]?.cells ?? []) : [];
@@ -70,13 +49,12 @@ export function layoutOf(allRows: Row[]): Layout {
   const samples = Array.from({ length: width }, (_, index) =>
     sampled.map(cells => cleanCell(cells[index] ?? '')).filter(Boolean),
   );
-  const fields = header
-    ? header.cells.map(heading => meaningOf(heading)?.field ?? null)
-    : fieldsByContent(samples);
-
   const names = header?.cells ?? [];
-  const headingOf = (index: number) => {
-    const name = shown(cleanCell(names[index] ?? '')) || `Column ${index + 1}`;
+  const fields = detectFields(names, samples);
+
+  const formatHeading = (index: number) => {
+    const name =
+      shown(oneLine(cleanCell(names[index] ?? ''))) || `Column ${index + 1}`;
     return units[index] ? `${name} (${units[index]})` : name;
   };
 
@@ -84,12 +62,14 @@ export function layoutOf(allRows: Row[]): Layout {
     header,
     rows,
     columns: samples.map((cells, index) => ({
-      heading: headingOf(index),
+      heading: formatHeading(index),
       field: fields[index] ?? null,
       examples: [...new Set(cells)].slice(0, EXAMPLES).map(shown),
     })),
     signature: createHash('sha256')
-      .update(JSON.stringify(header ? header.cells.map(nameKey) : [fields]))
+      .update(
+        JSON.stringify(header ? header.cells.map(normalizeHeading) : [fields]),
+      )
       .digest('base64url'),
   };
 }

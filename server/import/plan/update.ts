@@ -2,7 +2,7 @@ import { dayOf } from '@lotlight/domain/calendar';
 import { groupDigits } from '@lotlight/domain/numbers';
 import type { Vehicle, VehicleChanges } from '@lotlight/domain/vehicle';
 import { patchVehicle } from '@lotlight/domain/vehicleChange';
-import { squash } from '../cells/names';
+import { isMakeCode, squash } from '../cells/names';
 import type { RowValues } from '../rows/readCar';
 import { statusIn, type Dater } from './addition';
 import { isCylindersOnly } from './vinFacts';
@@ -29,7 +29,7 @@ function saleChanges(
 }
 
 /** An age is left out: the same file would give another date each day. */
-function changesFor(
+function buildChanges(
   car: Vehicle,
   values: RowValues,
   dater: Dater,
@@ -41,7 +41,10 @@ function changesFor(
     chassisNumber: car.vin && !values.vin ? undefined : values.chassisNumber,
     stockNumber: unlessZerosLost(car.stockNumber, values.stockNumber),
     year: values.year,
-    make: unlessRespelled(car.make, values.make),
+    make:
+      values.make && isMakeCode(values.make, car.make)
+        ? undefined
+        : unlessRespelled(car.make, values.make),
     model: unlessRespelled(
       car.model + car.trim,
       unlessRespelled(car.model, values.model),
@@ -76,7 +79,7 @@ export function planUpdate(car: Vehicle, values: RowValues, dater: Dater) {
   }
   const outcome = patchVehicle(
     car,
-    changesFor(car, values, dater),
+    buildChanges(car, values, dater),
     dater.clock,
   );
   const { mileage } = outcome.vehicle;

@@ -4,6 +4,7 @@ import { settledSpecs, type VinSpecs } from '@lotlight/domain/vinSpecs';
 import { decodeVins } from '../../catalog/decodeVins';
 import { distinct, only } from '../../catalog/decoder/vocabulary';
 import type { Db } from '../../db/connect';
+import { isMakeCode, squash } from '../cells/names';
 import { inBatches, mapInTurns } from '../pace';
 import type { Essentials, RowValues } from '../rows/readCar';
 import { AGREEMENTS, shareAName, type Agreement } from './agreement';
@@ -43,13 +44,40 @@ export async function lookUpVins(db: Db, cars: Essentials[]) {
 
 export const isCylindersOnly = (engine = '') => /^\d+-Cylinder$/.test(engine);
 
-/** The tables know capitals that no rule does: "I3" is an i3. */
-function modelName(written: string | undefined, models: string[]) {
-  const spelled = models.find(
-    name => /[a-z]/.test(name) && name.toLowerCase() === written?.toLowerCase(),
-  );
-  return spelled ?? written ?? only(models) ?? undefined;
+/** Splits "Durango GT Plus" after the model name that the VIN decodes to. */
+function splitTrim(modelAndTrim: string, decodedModels: string[]) {
+  const words = modelAndTrim.split(' ');
+  for (let wordCount = 1; wordCount < words.length; wordCount++) {
+    const model = words.slice(0, wordCount).join(' ');
+    if (decodedModels.some(name => squash(name) === squash(model))) {
+      return { model, trim: words.slice(wordCount).join(' ') };
+    }
+  }
+  return { model: modelAndTrim, trim: undefined };
 }
+
+function resolveModelAndTrim(values: RowValues, decodedModels: string[]) {
+  const { model, trim } =
+    values.isModelFromTitle && values.model && !values.trim
+      ? splitTrim(values.model, decodedModels)
+      : values;
+  // The VIN tables have capitalization that no rule derives: "I3" is an i3.
+  const decodedSpelling = decodedModels.find(
+    name => /[a-z]/.test(name) && name.toLowerCase() === model?.toLowerCase(),
+  );
+  return {
+    model: decodedSpelling ?? model ?? only(decodedModels) ?? undefined,
+    trim,
+  };
+}
+
+const resolveMake = (
+  fileMake: string | undefined,
+  decodedMake: string | null,
+) =>
+  decodedMake && (!fileMake || isMakeCode(fileMake, decodedMake))
+    ? decodedMake
+    : fileMake;
 
 /** Fills a row's gaps from its VIN. Where the two disagree, the file wins. */
 export function completeFromVin(values: RowValues, decoded: VinFacts) {
@@ -76,7 +104,8 @@ export function completeFromVin(values: RowValues, decoded: VinFacts) {
   compare('year', values.year, years.join(' or '), year =>
     years.includes(Number(year)),
   );
-  compare('make', values.make, decoded.make, shareAName);
+  const make = resolveMake(values.make, decoded.make);
+  compare('make', make, decoded.make, shareAName);
   compare('model', values.model, models.join(' or '), written =>
     models.some(name =>
       shareAName(`${written} ${values.trim ?? ''}`.trim(), name),
@@ -106,9 +135,9 @@ export function completeFromVin(values: RowValues, decoded: VinFacts) {
     notes,
     values: {
       ...values,
-      model: modelName(values.model, models),
+      ...resolveModelAndTrim(values, models),
       year: values.year ?? only(years) ?? undefined,
-      make: values.make ?? decoded.make ?? undefined,
+      make,
       specs: { ...values.specs, ...specs },
     },
   };

@@ -47,7 +47,7 @@ export class RowReader {
   read<T>(
     field: Field,
     parse: (text: string, source: Source) => Reading<T>,
-    complaints = this.problems,
+    errors = this.problems,
   ): T | undefined {
     for (const source of this.habits.sources.get(field) ?? []) {
       const cell = this.#cells[source.index] ?? '';
@@ -58,14 +58,15 @@ export class RowReader {
         continue;
       }
       const { value, problem } = parse(text, source);
+      const encodingError =
+        text.includes('\ufffd') &&
+        `${source.heading} has characters that can't be read. Choose the file's encoding, or save it as CSV UTF-8`;
       if (problem) {
-        complaints.push(`${source.heading}: ${problem}`);
+        errors.push(encodingError || `${source.heading}: ${problem}`);
         return undefined;
       }
-      if (text.includes('\ufffd')) {
-        this.notes.push(
-          `${source.heading} has characters that can't be read. Choose the file's encoding, or save it as CSV UTF-8`,
-        );
+      if (encodingError) {
+        this.notes.push(encodingError);
       }
       if (value) {
         return value;

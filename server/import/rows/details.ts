@@ -5,9 +5,12 @@ import { paragraphs, shorten } from '../cells/text';
 import { engineFrom, SPEC_WORDING } from '../cells/wording';
 import type { RowReader } from './RowReader';
 
-/** A description stands as written; a bare size is joined with the cylinders. */
-function engineOf(row: RowReader) {
-  const written = row.line('engine');
+/** Google's vehicle feed uses its `engine` column for the fuel type. */
+const FUEL_TYPE = /^(gas(oline)?|petrol|diesel|hybrid)$/i;
+
+/** Keeps an engine description unchanged; joins a bare size with the cylinders. */
+function readEngine(row: RowReader) {
+  const written = row.line('engine', text => text.replace(FUEL_TYPE, ''));
   if (written && (row.habits.verbatim || !engineFrom(written))) {
     return written;
   }
@@ -20,7 +23,7 @@ export function specsOf(row: RowReader) {
     row.read(field, text => readCount(text, LIMITS[field]), row.notes);
   return {
     body: row.line('body', SPEC_WORDING.body),
-    engine: engineOf(row),
+    engine: readEngine(row),
     fuel: row.line('fuel', SPEC_WORDING.fuel),
     transmission: row.line('transmission', SPEC_WORDING.transmission),
     drive: row.line('drive', SPEC_WORDING.drive),

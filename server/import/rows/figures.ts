@@ -1,4 +1,5 @@
 import { LIMITS } from '@lotlight/domain/limits';
+import type { VehicleStatus } from '@lotlight/domain/vehicle';
 import { readCount, readMileage, readPrice } from '../cells/amounts';
 import { readDay } from '../cells/dates';
 import { quoted } from '../cells/text';
@@ -11,7 +12,9 @@ import {
 import { namesCondition, statusNamed } from '../cells/wording';
 import type { RowReader } from './RowReader';
 
-const LONGEST_STAY_DAYS = 9_999;
+const MAX_AGE_DAYS = 9_999;
+/** A true value, or the date or amount of the sale. */
+const SOLD_FLAG = /^(y|yes|t|true|x|sold|[✓✔])$|[1-9]/i;
 
 export function priceOf(row: RowReader, field: 'price' | 'soldPrice') {
   const { lot, currencyMarks, dotsGroup } = row.habits;
@@ -80,22 +83,38 @@ function dayOf(
   );
 }
 
-export function datesOf(row: RowReader) {
+export function readDates(row: RowReader) {
+  // Wrapped in an object, because `read` treats 0 as an empty cell.
   const ageDays = row.read(
     'age',
-    text => readCount(text, LONGEST_STAY_DAYS),
+    text => {
+      const age = readCount(text, MAX_AGE_DAYS);
+      return age.problem === undefined ? { value: { days: age.value } } : age;
+    },
     row.notes,
-  );
+  )?.days;
+  // An unreadable date is not an error when the age can replace it.
+  const dateErrors = ageDays === undefined ? row.problems : [];
   return {
     ageDays,
-    // With an age to go by, an unclear date costs nothing.
-    inStockOn: dayOf(row, 'inStockOn', ageDays ? [] : row.problems),
+    inStockOn: dayOf(row, 'inStockOn', dateErrors),
     soldOn: dayOf(row, 'soldOn'),
   };
 }
 
-export const statusOf = (row: RowReader) =>
-  row.read(
+/** A spreadsheet marks a sale in a "Sold" column, or by "SOLD" as the price. */
+function isMarkedSold(row: RowReader) {
+  return (
+    row.read('isSold', text => ({ value: SOLD_FLAG.test(text) })) ??
+    row.read('price', text => ({ value: statusNamed(text) === 'sold' }))
+  );
+}
+
+export function readStatus(row: RowReader): VehicleStatus | undefined {
+  if (isMarkedSold(row)) {
+    return 'sold';
+  }
+  return row.read(
     'status',
     text => {
       const value = statusNamed(text);
@@ -107,3 +126,4 @@ export const statusOf = (row: RowReader) =>
     },
     row.notes,
   );
+}

@@ -1,7 +1,7 @@
 import { groupsWithDots } from '../cells/amounts';
 import { provenOrder } from '../cells/dates';
 import { marksOf } from '../cells/units';
-import { meaningOf, unitsOf } from '../columns/heading';
+import { matchHeading, unitsOf } from '../columns/heading';
 import type { Layout } from '../columns/layout';
 import { FIELDS, type Choices, type DateOrder, type Field } from '../fields';
 import { mapInTurns } from '../pace';
@@ -10,7 +10,7 @@ import type { Habits, Lot, Source } from './RowReader';
 /** A column that only the owner could place comes after the ones known by name. */
 function sourcesFor(field: Field, { columns }: Layout): Source[] {
   const rank = ({ heading }: Source) => {
-    const meaning = meaningOf(heading);
+    const meaning = matchHeading(heading);
     return meaning?.field === field ? meaning.rank : Number.MAX_SAFE_INTEGER;
   };
   return columns

@@ -2,7 +2,7 @@ import { LIMITS } from '@lotlight/domain/limits';
 import type { Reading } from '@lotlight/domain/numbers';
 import { findVin, isValidVin, normalizeVin } from '@lotlight/domain/vin';
 import { readYear } from '../cells/amounts';
-import { calmName, makeSpelling, splitTitle } from '../cells/names';
+import { calmName, normalizeMake, parseTitle } from '../cells/names';
 import { oneLine, quoted } from '../cells/text';
 import type { RowReader } from './RowReader';
 
@@ -51,7 +51,10 @@ function readVin(row: RowReader) {
       ? plain
       : written.toUpperCase().split(/\W+/).find(isValidVin));
   if (vin) {
-    const isOther = chassisNumber && findVin(chassisNumber) !== vin;
+    const isOther =
+      chassisNumber &&
+      findVin(chassisNumber) !== vin &&
+      !vin.endsWith(normalizeVin(chassisNumber));
     return { vin, chassisNumber: isOther ? chassisNumber : undefined };
   }
   const kept = chassisNumber ?? (isNumber ? inVinColumn : undefined);
@@ -68,8 +71,9 @@ function readVin(row: RowReader) {
 /** Which car a row is about. */
 export function readIdentity(row: RowReader) {
   const thisYear = parseInt(row.habits.calendar.today, 10);
-  const title = splitTitle(row.line('title') ?? '');
+  const title = parseTitle(row.line('title') ?? '');
   const { vin, chassisNumber } = readVin(row);
+  const model = row.line('model', calmName);
   return {
     vin,
     chassisNumber,
@@ -79,10 +83,10 @@ export function readIdentity(row: RowReader) {
       row.read('year', text => readYear(text, thisYear)) ??
       readYear(title.year ?? '', thisYear).value,
     make:
-      row.line('make', makeSpelling) ??
-      (makeSpelling(title.make ?? '') || undefined),
-    model:
-      row.line('model', calmName) ?? (calmName(title.model ?? '') || undefined),
+      row.line('make', normalizeMake) ??
+      (normalizeMake(title.make ?? '') || undefined),
+    model: model ?? (calmName(title.model ?? '') || undefined),
+    isModelFromTitle: !model,
     trim: row.line('trim', calmName),
   };
 }

@@ -3,7 +3,7 @@ import { calmWords } from '../cells/names';
 import { paragraphs } from '../cells/text';
 import type { Row } from '../file/table';
 import { featuresOf, specsOf } from './details';
-import { datesOf, mileageOf, priceOf, statusOf } from './figures';
+import { readDates, mileageOf, priceOf, readStatus } from './figures';
 import { readIdentity } from './identity';
 import { RowReader, type Habits } from './RowReader';
 
@@ -14,11 +14,11 @@ const readEssentials = (row: RowReader) => ({
   mileage: mileageOf(row),
   exteriorColor: row.line('exteriorColor', calmWords),
   ...readIdentity(row),
-  ...datesOf(row),
+  ...readDates(row),
 });
 
 const readDetails = (row: RowReader) => ({
-  status: statusOf(row),
+  status: readStatus(row),
   specs: specsOf(row),
   features: featuresOf(row),
   interiorColor: row.line('interiorColor', calmWords),

@@ -1,28 +1,39 @@
 import { Refusal } from '@lotlight/domain/errors';
+import { findVin } from '@lotlight/domain/vin';
+import { isKnownMake } from '../cells/names';
 import { bestBy, headerScore } from '../columns/header';
-import { nameKey } from '../columns/heading';
+import { normalizeHeading } from '../columns/heading';
 import type { Layout } from '../columns/layout';
 import type { Row } from '../file/table';
 
 const SUMMARY =
-  /^\W*(grand |sub-?)?(totals?|averages?|avg|count|sum)[^a-z]*((vehicles|units|cars|records|inventory)[^a-z]*)?$/i;
+  /^\W*(grand |sub-?)?(totals?|averages?|avg|count|sum)\b[^a-z]*((vehicles|units|cars|records|inventory)[^a-z]*)?$/i;
+const RECORD_COUNT = /^\W*\d+ (records|vehicles|units|cars)\b[a-z .]*$/i;
 const NUMBER = /^\W*\d/;
 
-/** Whether a row is a report's furniture: totals, a rule, a repeated header. */
-export function isFurniture(
+/** A vehicle's row can also start with "Average", as its condition. */
+const identifiesVehicle = (cell: string) =>
+  isKnownMake(cell) || findVin(cell) !== null;
+
+/** Whether the row is a summary, a separator line or a repeated header. */
+export function isNonDataRow(
   { number, cells }: Row,
   { header }: Layout,
 ): boolean {
   const first = cells.find(cell => /[\p{L}\d]/u.test(cell));
-  if (first === undefined || SUMMARY.test(first)) {
+  if (first === undefined) {
     return true;
+  }
+  if (SUMMARY.test(first) || RECORD_COUNT.test(first)) {
+    return !cells.some(identifiesVehicle);
   }
   if (cells.some(cell => NUMBER.test(cell)) || headerScore(cells) === 0) {
     return false;
   }
   if (
     cells.some(
-      (cell, index) => nameKey(cell) !== nameKey(header?.cells[index] ?? ''),
+      (cell, index) =>
+        normalizeHeading(cell) !== normalizeHeading(header?.cells[index] ?? ''),
     )
   ) {
     throw new Refusal(
