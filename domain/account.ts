@@ -53,7 +53,7 @@ export const membershipSchema = z.object({
 export type Membership = z.infer<typeof membershipSchema>;
 
 const typedPasswordSchema = z
-  .string()
+  .string('Enter your password')
   .max(
     LIMITS.longestPassword,
     `Use at most ${LIMITS.longestPassword} characters`,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { shiftDay } from './calendar';
-import { daySchema } from './fields';
+import { daySchema, queryParam } from './fields';
 import { leadActivitySchema } from './lead';
 import { ageBandSchema } from './vehicle';
 
@@ -23,7 +23,7 @@ export const periodDays = (period: Period, today: string) =>
 export const RECENT_ACTIVITIES = 10;
 
 export const dashboardQuerySchema = z.object({
-  period: z.enum(PERIODS).default('today'),
+  period: queryParam(z.enum(PERIODS).default('today')),
 });
 
 export const dashboardSchema = z.object({

@@ -11,15 +11,15 @@ export const isStorable = (value: string) => !UNSTORABLE.test(value);
 export const toStorable = (value: string) =>
   value.replace(new RegExp(UNSTORABLE.source, `g${UNSTORABLE.flags}`), '');
 
-export const text = (max: number = LIMITS.shortText) =>
+export const text = (max: number = LIMITS.shortText, typeMessage?: string) =>
   z
-    .string()
+    .string(typeMessage)
     .trim()
     .max(max, `Use at most ${groupDigits(max)} characters`)
     .refine(isStorable, 'Remove the unreadable character');
 
 export const requiredText = (missing: string, max?: number) =>
-  text(max).min(1, missing);
+  text(max, missing).min(1, missing);
 
 export const idSchema = z.guid('Not an id').toLowerCase();
 
@@ -38,19 +38,28 @@ export const emailSchema = text(LIMITS.email)
   .toLowerCase()
   .regex(z.regexes.html5Email, 'Enter an email address, like sam@example.com');
 
+/** A query parameter whose empty value, as in `?sort=`, counts as absent. */
+export const queryParam = <T extends z.ZodType>(schema: T) =>
+  z.preprocess(value => (value === '' ? undefined : value), schema);
+
+/** An optional filter. An empty value or "all" turns it off. */
+export const filterParam = <T extends z.ZodType>(schema: T) =>
+  z.preprocess(
+    value => (value === '' || value === 'all' ? undefined : value),
+    schema.optional(),
+  );
+
 export const pageQuerySchema = z.object({
   cursor: text(LIMITS.cursor).optional(),
-  limit: z.coerce
-    .number<number>()
-    .int()
-    .min(1)
-    .max(LIMITS.largestPage)
-    .default(LIMITS.pageSize),
+  limit: queryParam(
+    z.coerce
+      .number<number>()
+      .int()
+      .min(1)
+      .max(LIMITS.largestPage)
+      .default(LIMITS.pageSize),
+  ),
 });
-
-/** A query parameter that may be absent or, as in `?status=`, empty. */
-export const filterParam = <T extends z.ZodType>(schema: T) =>
-  z.union([schema, z.literal('').transform(() => undefined)]).optional();
 
 export const pageOf = <T extends z.ZodType>(item: T) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

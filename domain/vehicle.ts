@@ -4,6 +4,7 @@ import {
   filterParam,
   idSchema,
   pageQuerySchema,
+  queryParam,
   requiredText,
   text,
   timestampSchema,
@@ -82,17 +83,15 @@ export const vehicleFieldsSchema = z.object({
   inStockOn: daySchema,
 });
 
-export const newVehicleSchema = vehicleFieldsSchema
-  .partial()
-  .extend(
-    vehicleFieldsSchema.pick({
-      year: true,
-      make: true,
-      model: true,
-      priceCents: true,
-      mileage: true,
-    }).shape,
-  );
+export const newVehicleSchema = vehicleFieldsSchema.partial().extend(
+  vehicleFieldsSchema.pick({
+    year: true,
+    make: true,
+    model: true,
+    priceCents: true,
+    mileage: true,
+  }).shape,
+);
 export type NewVehicle = z.infer<typeof newVehicleSchema>;
 
 const editableSchema = vehicleFieldsSchema.extend({
@@ -168,7 +167,7 @@ export const vehicleQuerySchema = pageQuerySchema.extend({
   /** "removed" lists the cars that can be restored. */
   status: filterParam(z.enum([...VEHICLE_STATUSES, 'removed'])),
   age: filterParam(ageBandSchema),
-  sort: z.enum(VEHICLE_SORTS).default('newest'),
+  sort: queryParam(z.enum(VEHICLE_SORTS).default('newest')),
 });
 export type VehicleQuery = z.infer<typeof vehicleQuerySchema>;
 

@@ -17,6 +17,7 @@ import type { Context } from './context';
 import { dashboardRoutes } from './dashboard/routes';
 import { enforceAccess } from './http/access';
 import { connectionLimits, hangUpOnceDrained } from './http/connections';
+import { ignoreContentTypeOfEmptyBody } from './http/emptyInput';
 import { sendError, validateWithZod } from './http/errors';
 import { setCommonHeaders } from './http/headers';
 import { openApiOptions } from './http/openApi';
@@ -65,6 +66,7 @@ export function buildApp(context: Context): FastifyInstance {
     ...connectionLimits(),
   });
   hangUpOnceDrained(app);
+  app.removeContentTypeParser('text/plain');
   app.setValidatorCompiler(validateWithZod);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
@@ -73,6 +75,7 @@ export function buildApp(context: Context): FastifyInstance {
   });
 
   app.addHook('onRequest', setCommonHeaders);
+  app.addHook('onRequest', ignoreContentTypeOfEmptyBody);
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info(
       {

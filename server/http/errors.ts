@@ -7,6 +7,7 @@ import type {
 import type { z } from 'zod';
 import { notFound, Refusal, refusalFromZod } from '@lotlight/domain/errors';
 import { isOutage } from '../db/unreachable';
+import { omitEmptyFields } from './emptyInput';
 import { RateRefusal } from './rateLimit';
 
 /** What to tell the sender of a request that failed. Logs what is our own fault. */
@@ -19,6 +20,12 @@ export function toRefusal(
   }
   if (error.statusCode === 413) {
     return new Refusal('too_large', 'The request is too large');
+  }
+  if (error.statusCode === 415) {
+    return new Refusal(
+      'invalid',
+      'Unsupported Content-Type. Send JSON as application/json',
+    );
   }
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal('invalid', error.message);
@@ -48,9 +55,12 @@ export function sendError(
 }
 
 export const validateWithZod: FastifySchemaCompiler<z.ZodType> =
-  ({ schema, httpPart }) =>
+  ({ schema, httpPart, method }) =>
   input => {
-    const { data, error } = schema.safeParse(input);
+    const isPostBody = httpPart === 'body' && method === 'POST';
+    const { data, error } = schema.safeParse(
+      isPostBody ? omitEmptyFields(input) : input,
+    );
     if (!error) {
       return { value: data };
     }
