@@ -8,13 +8,26 @@ const port = z.coerce.number().int().min(0).max(65_535);
 const webAddress = z
   .url({ protocol: /^https?$/, error: 'Use an http:// or https:// address' })
   .transform(address => address.replace(/\/+$/, ''));
+
+// In the notation of Fastify's `trustProxy`.
+const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
+/** A comma-separated list, or a boolean: true trusts the private ranges. */
+function parseProxyList(value: string) {
+  const { data: isEnabled } = z.stringbool().safeParse(value);
+  if (isEnabled === undefined) {
+    return value.split(',').map(entry => entry.trim());
+  }
+  return isEnabled ? PRIVATE_RANGES : [];
+}
+
 const proxies = z
   .string()
-  .transform(list => list.split(/\s*,\s*/))
+  .transform(parseProxyList)
   .pipe(
     z.array(
       z.union(
-        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PRIVATE_RANGES)],
         "List your proxies' addresses or ranges, like 10.0.0.0/8",
       ),
     ),
@@ -29,7 +42,8 @@ const settingsSchema = z.object({
       address => URL.canParse(address.replace('@/', '@socket/')),
       "Percent-encode the password's punctuation, like %23 for #",
     ),
-  DATABASE_CONNECTIONS: z.coerce.number().int().min(4).default(10),
+  // Each of the two job runners holds one for LISTEN.
+  DATABASE_CONNECTIONS: z.coerce.number().int().min(5).default(10),
   HOST: z.string().default('127.0.0.1'),
   PORT: port.default(3000),
   PUBLIC_URL: webAddress.optional(),

@@ -2,6 +2,7 @@ import { buildApp } from './app';
 import type { Context } from './context';
 import { startLeadListener } from './intake/listener';
 import { startJobs } from './jobs/runner';
+import { GENERAL_JOBS, IMPORT_JOBS } from './jobs/tasks';
 
 interface Part {
   close(): PromiseLike<unknown>;
@@ -17,7 +18,8 @@ export async function startServer(context: Context) {
   try {
     const app = buildApp(context);
     parts.push(app);
-    parts.push(await startJobs(context));
+    parts.push(await startJobs(context, GENERAL_JOBS));
+    parts.push(await startJobs(context, IMPORT_JOBS));
     parts.push(await startLeadListener(context));
     const { HOST: host, PORT: port } = context.settings;
     return { url: await app.listen({ host, port }), app, close };

@@ -52,7 +52,7 @@ test("another origin's preflight is refused", async () => {
 describe.each([
   ['no proxy is set', undefined, 429],
   ['another proxy is set', '192.0.2.0/24', 429],
-  ['the sender is the proxy', 'loopback', 204],
+  ['the sender is the proxy', 'true', 204],
 ])('when %s', (_, TRUST_PROXY, status) => {
   const behind = serverForTests({ TRUST_PROXY });
 

@@ -3,7 +3,7 @@ import { addTradingDealership } from '../../test/faults/support/trade';
 import { mailCausedBy } from '../../test/support/mail';
 import { signInToOffice } from '../../test/support/office';
 import { serverForTests } from '../../test/support/testServer';
-import { JOBS, pruneJob } from '../jobs/tasks';
+import { GENERAL_JOBS, pruneJob } from '../jobs/tasks';
 import { sweepPhotosJob } from '../photos/sweep';
 
 const server = serverForTests();
@@ -65,7 +65,7 @@ test('a job that has used up its tries is pruned', async () => {
 });
 
 test('pruning and sweeping are on the schedule', () => {
-  expect(JOBS.filter(job => job.schedule)).toEqual(
+  expect(GENERAL_JOBS.jobs.filter(job => job.schedule)).toEqual(
     expect.arrayContaining([pruneJob, sweepPhotosJob]),
   );
 });

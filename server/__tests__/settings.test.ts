@@ -11,6 +11,16 @@ test('needs only the database, and takes an empty setting as unset', () => {
 });
 
 test.each([
+  ['true', ['loopback', 'linklocal', 'uniquelocal']],
+  ['false', []],
+  ['10.0.0.0/8, ::1', ['10.0.0.0/8', '::1']],
+])('TRUST_PROXY=%s trusts %j', (TRUST_PROXY, expected) => {
+  expect(readSettings({ DATABASE_URL, TRUST_PROXY }).TRUST_PROXY).toEqual(
+    expected,
+  );
+});
+
+test.each([
   [{ DATABASE_URL: undefined }, 'DATABASE_URL: Set it to'],
   [{ PORT: 'eighty' }, 'PORT'],
   [{ PUBLIC_URL: 'lotlight.example' }, 'PUBLIC_URL: Use an http'],

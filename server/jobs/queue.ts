@@ -16,6 +16,12 @@ export interface Job {
   run(context: Context, payload: unknown): Promise<void>;
 }
 
+/** Jobs that share the workers of one runner. */
+export interface JobGroup {
+  jobs: Job[];
+  concurrency: number;
+}
+
 /** A job that is queued with a payload, and retried for days. After a crash it may run twice. */
 export function defineJob<Payload>(
   name: string,

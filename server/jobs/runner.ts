@@ -2,13 +2,12 @@ import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type WorkerEvents } from 'graphile-worker';
 import type { Context } from '../context';
-import { queueOptions } from './queue';
-import { JOBS } from './tasks';
-import { tendQueue } from './upkeep';
+import { queueOptions, type JobGroup } from './queue';
+import { maintainQueue } from './upkeep';
 
-const TEND_EVERY_MS = 3_000;
+const MAINTENANCE_INTERVAL_MS = 3_000;
 
-async function startRunner(context: Context) {
+async function startRunner(context: Context, { jobs, concurrency }: JobGroup) {
   const state = { id: '', isRunning: true };
   const events: WorkerEvents = new EventEmitter();
   events.on('pool:create', ({ workerPool }) => (state.id = workerPool.id));
@@ -16,19 +15,19 @@ async function startRunner(context: Context) {
   const runner = await run({
     ...queueOptions(context),
     events,
-    concurrency: 3,
+    concurrency,
     noHandleSignals: true,
     // Unless batched, a job's outcome is saved by a query that nothing awaits or
     // catches. Batched, a failure to save it stops only the runner.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
-      JOBS.map(job => [
+      jobs.map(job => [
         job.name,
         (payload: unknown) => job.run(context, payload),
       ]),
     ),
     parsedCronItems: parseCronItems(
-      JOBS.flatMap(({ name, schedule }) =>
+      jobs.flatMap(({ name, schedule }) =>
         schedule ? { task: name, match: schedule } : [],
       ),
     ),
@@ -36,20 +35,22 @@ async function startRunner(context: Context) {
   return Object.assign(state, { stop: runner.stop });
 }
 
-/** Runs jobs until `close`, which lets those in hand finish. */
-export async function startJobs(context: Context) {
-  let runner = await startRunner(context);
-  const stopping = new AbortController();
-  const isTimeToTend = () =>
-    sleep(TEND_EVERY_MS, true, { signal: stopping.signal }).catch(() => false);
+/** Runs the jobs of `group` until `close`, which waits for the running ones. */
+export async function startJobs(context: Context, group: JobGroup) {
+  let runner = await startRunner(context, group);
+  const shutdown = new AbortController();
+  const waitForNextInterval = () =>
+    sleep(MAINTENANCE_INTERVAL_MS, true, { signal: shutdown.signal }).catch(
+      () => false,
+    );
 
-  async function keepRunning() {
-    while (await isTimeToTend()) {
+  async function superviseRunner() {
+    while (await waitForNextInterval()) {
       try {
         if (!runner.isRunning) {
-          runner = await startRunner(context);
+          runner = await startRunner(context, group);
         }
-        await tendQueue(context.db, runner.id);
+        await maintainQueue(context.db, runner.id);
       } catch (err) {
         context.log.warn({ err }, 'job queue unreachable');
       }
@@ -59,10 +60,10 @@ export async function startJobs(context: Context) {
     }
   }
 
-  const stopped = keepRunning();
+  const stopped = superviseRunner();
   return {
     close() {
-      stopping.abort();
+      shutdown.abort();
       return stopped;
     },
   };

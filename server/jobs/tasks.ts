@@ -8,7 +8,7 @@ import { pruneVehicleMoves } from '../vehicles/list';
 import { importJob } from '../import/job';
 import { pruneUploads } from '../import/uploads';
 import { sweepPhotosJob } from '../photos/sweep';
-import type { Job } from './queue';
+import type { Job, JobGroup } from './queue';
 import { pruneFailedJobs } from './upkeep';
 
 export const pruneJob: Job = {
@@ -25,11 +25,10 @@ export const pruneJob: Job = {
   },
 };
 
-export const JOBS: Job[] = [
-  importJob,
-  alertJob,
-  reminderJob,
-  sweepPhotosJob,
-  resetCodeJob,
-  pruneJob,
-];
+export const GENERAL_JOBS: JobGroup = {
+  jobs: [alertJob, reminderJob, resetCodeJob, sweepPhotosJob, pruneJob],
+  concurrency: 3,
+};
+
+/** Separate, so that mail never waits behind imports. Each holds its file in memory. */
+export const IMPORT_JOBS: JobGroup = { jobs: [importJob], concurrency: 1 };

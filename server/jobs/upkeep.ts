@@ -21,8 +21,8 @@ function shortenLongWaits() {
     ), run_at => ${latest})`;
 }
 
-/** Says that this runner is alive, and gets stuck jobs moving. */
-export async function tendQueue(db: Db, workerId: string) {
+/** Records a heartbeat for `workerId`, unlocks abandoned jobs and caps the backoff. */
+export async function maintainQueue(db: Db, workerId: string) {
   await sql`insert into job_workers (id) values (${workerId})
     on conflict (id) do update set seen_at = now()`.execute(db);
   await freeAbandonedJobs().execute(db);

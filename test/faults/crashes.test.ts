@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { LIMITS } from '@lotlight/domain/limits';
 import { startJobs } from '../../server/jobs/runner';
+import { GENERAL_JOBS } from '../../server/jobs/tasks';
 import { sweepPhotos } from '../../server/photos/sweep';
 import { adf } from '../leads/messages';
 import { eventually } from '../support/eventually';
@@ -77,10 +78,10 @@ async function killAfter({ writes, thenMs }, server, run) {
   await server.stop('SIGKILL');
 }
 
-/** Runs the queue, with little patience for silent runners, until `check` passes. */
+/** Runs the queue, with a one-second heartbeat timeout, until `check` passes. */
 async function runJobsUntil(check) {
   jest.replaceProperty(LIMITS, 'silentWorkerSeconds', 1);
-  const jobs = await startJobs(rig.context);
+  const jobs = await startJobs(rig.context, GENERAL_JOBS);
   await eventually(check, 120_000).finally(jobs.close);
 }
 
