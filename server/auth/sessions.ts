@@ -7,7 +7,7 @@ import { after, NOW } from './expiry';
 
 type Tokens = Omit<Session, 'user'>;
 
-const stored = (tokens: Tokens) => ({
+const toSessionColumns = (tokens: Tokens) => ({
   tokenHash: digest(tokens.sessionToken),
   tokenExpiresAt: after(LIMITS.sessionTokenHours, 'hours'),
   refreshHash: digest(tokens.refreshToken),
@@ -18,13 +18,13 @@ export async function openSession(db: Db, userId: string): Promise<Tokens> {
   const tokens = { sessionToken: newSecret(), refreshToken: newSecret() };
   await db
     .insertInto('sessions')
-    .values({ userId, ...stored(tokens) })
+    .values({ userId, ...toSessionColumns(tokens) })
     .execute();
   return tokens;
 }
 
 // Derived, so that a repeated request gets the same pair though only hashes are kept.
-function successorOf(refreshToken: string, salt: string): Tokens {
+function deriveNextTokens(refreshToken: string, salt: string): Tokens {
   const derive = (use: string) =>
     createHmac('sha256', refreshToken)
       .update(`${use} ${salt}`)
@@ -69,8 +69,8 @@ export const rotateSession = (db: Db, refreshToken: string) =>
 
     if (session.refreshHash.equals(refreshHash)) {
       const rotationSalt = newSecret();
-      const tokens = successorOf(refreshToken, rotationSalt);
-      const next = { ...stored(tokens), rotationSalt };
+      const tokens = deriveNextTokens(refreshToken, rotationSalt);
+      const next = { ...toSessionColumns(tokens), rotationSalt };
       await trx
         .updateTable('sessions')
         .set(next)
@@ -84,8 +84,14 @@ export const rotateSession = (db: Db, refreshToken: string) =>
     }
 
     if (session.rotationSalt) {
-      const tokens = successorOf(refreshToken, session.rotationSalt);
+      const tokens = deriveNextTokens(refreshToken, session.rotationSalt);
       if (session.refreshHash.equals(digest(tokens.refreshToken))) {
+        // The retry can come days later, when the undelivered token has expired.
+        await trx
+          .updateTable('sessions')
+          .set(toSessionColumns(tokens))
+          .where('id', '=', id)
+          .execute();
         return { userId, tokens };
       }
     }

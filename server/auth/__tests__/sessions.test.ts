@@ -137,6 +137,16 @@ describe('refreshing', () => {
     expect(await statusWith(body)).toBe(200);
   });
 
+  test('a retry after the undelivered session token expired returns a valid one', async () => {
+    const first = await newSession();
+    await refresh(first);
+    await expire(first, 'tokenExpiresAt');
+
+    const retried = (await refresh(first)).body;
+
+    expect(await statusWith(retried)).toBe(200);
+  });
+
   test('ends the session on reuse after the new session token was used', async () => {
     const first = await newSession();
     const second = (await refresh(first)).body;
