@@ -5,7 +5,12 @@ import { addDealershipCommand } from '../dealerships/commands';
 import { exportCommand } from '../export/commands';
 import { importCommand } from '../import/commands';
 import { intakeKeyCommand } from '../intake/commands';
-import { addUserCommand, grantCommand, revokeCommand } from '../staff/commands';
+import {
+  addUserCommand,
+  grantCommand,
+  revokeCommand,
+  setPasswordCommand,
+} from '../staff/commands';
 
 const GROUPS: [name: string, description: string, commands: Command[]][] = [
   [
@@ -13,7 +18,7 @@ const GROUPS: [name: string, description: string, commands: Command[]][] = [
     'Add dealerships and show their lead keys',
     [addDealershipCommand, intakeKeyCommand],
   ],
-  ['user', 'Add users', [addUserCommand]],
+  ['user', 'Add users and set passwords', [addUserCommand, setPasswordCommand]],
   [
     'member',
     'Grant and revoke access to a dealership',

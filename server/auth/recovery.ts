@@ -54,6 +54,7 @@ async function replacePassword(
   email: string,
   password: string,
   keptSessionId: string | null,
+  logDetail = 'Chose a new password',
 ) {
   const { id } = await trx
     .updateTable('users')
@@ -62,7 +63,7 @@ async function replacePassword(
     .returning('id')
     .executeTakeFirstOrThrow();
   await endOtherSessions(trx, id, keptSessionId);
-  await logAccountEvent(trx, id, 'Chose a new password');
+  await logAccountEvent(trx, id, logDetail);
   return id;
 }
 
@@ -99,3 +100,21 @@ export async function changePassword(
     throw invalidField('currentPassword', "That isn't your current password");
   }
 }
+
+/** The only recovery on a server without mail. Ends all of the user's sessions. */
+export const setPasswordAsOperator = (
+  db: Db,
+  email: string,
+  password: string,
+) =>
+  db
+    .transaction()
+    .execute(trx =>
+      replacePassword(
+        trx,
+        email,
+        password,
+        null,
+        "Got a new password from the server's operator",
+      ),
+    );

@@ -10,20 +10,32 @@ import {
 import { parseOrRefuse, Refusal } from '@lotlight/domain/errors';
 import { emailSchema, idSchema, text } from '@lotlight/domain/fields';
 import { adminAction } from '../admin/action';
+import { setPasswordAsOperator } from '../auth/recovery';
 import { addUser, findUser } from '../auth/users';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
 import { sendInvitation } from './invitations';
 import { grantMembership, revokeMembership } from './memberships';
 
-async function addWithPassword({ db }: Context, person: NewUser) {
-  const typed = (await readText(process.stdin)).replace(/\r?\n$/, '');
+async function readPasswordFromStdin() {
+  const input = (await readText(process.stdin)).replace(/\r?\n$/, '');
   const { password } = parseOrRefuse(
     z.object({ password: newPasswordSchema }),
-    { password: typed },
+    { password: input },
   );
-  return addUser(db, { ...person, password });
+  return password;
 }
+
+async function getUserByEmail(db: Db, email: string) {
+  const user = await findUser(db, email);
+  if (!user) {
+    throw new Refusal('not_found', `No user has the email ${email}`);
+  }
+  return user;
+}
+
+const addWithPassword = async ({ db }: Context, person: NewUser) =>
+  addUser(db, { ...person, password: await readPasswordFromStdin() });
 
 // If the mail fails no user is left behind, so the command can be run again.
 const addByInvitation = (context: Context, person: NewUser) =>
@@ -53,6 +65,22 @@ export const addUserCommand = new Command('add')
     }),
   );
 
+export const setPasswordCommand = new Command('set-password')
+  .description("Set a user's password, and sign them out everywhere")
+  .requiredOption('--email <address>', "the user's email")
+  .requiredOption('--password-stdin', 'read the password from standard input')
+  .action(
+    adminAction(async ({ db }, command) => {
+      const { email } = parseOrRefuse(
+        z.object({ email: emailSchema }),
+        command.opts(),
+      );
+      const { id } = await getUserByEmail(db, email);
+      await setPasswordAsOperator(db, email, await readPasswordFromStdin());
+      return { json: { id }, text: `Set the password of ${email}` };
+    }),
+  );
+
 const memberCommand = (name: string) =>
   new Command(name)
     .requiredOption('--email <address>', "the user's email")
@@ -63,10 +91,7 @@ async function readMember(db: Db, command: Command) {
     z.object({ email: emailSchema, dealership: idSchema }),
     command.opts(),
   );
-  const user = await findUser(db, email);
-  if (!user) {
-    throw new Refusal('not_found', `No user has the email ${email}`);
-  }
+  const user = await getUserByEmail(db, email);
   return { user, operator: { dealershipId: dealership, userId: null } };
 }
 

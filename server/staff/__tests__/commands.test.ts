@@ -75,6 +75,18 @@ test('a user without a password is invited, or not added at all', async () => {
   ]);
 });
 
+test("set-password replaces a user's password and ends their sessions", async () => {
+  const member = await server.addMember('sales');
+  const { email } = member.user;
+  const password = newSecret();
+
+  await admin(`user set-password --email ${email} --password-stdin`, password);
+
+  const login = await server.anonymous.post('/auth/login', { email, password });
+  expect(login.status).toBe(200);
+  expect((await member.get('/me')).status).toBe(401);
+});
+
 test('a failure names its cause and prints nothing else', async () => {
   const { user, dealership } = await server.addMember('owner');
   for (const [line, cause] of [
