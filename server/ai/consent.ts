@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Member } from '../auth/identify';
 import type { Db } from '../db/connect';
 import { logAccess } from '../dealerships/accessLog';
+import { announce } from '../live/announce';
 
 /** Accepts or withdraws consent. Repeating the standing answer changes nothing. */
 export async function setAiConsent(
@@ -27,6 +28,7 @@ export async function setAiConsent(
         event: 'consent',
         detail: `${accepted ? 'Gave' : 'Withdrew'} consent to AI descriptions`,
       });
+      await announce(trx, dealershipId, { topic: 'access' });
     }
   });
 }

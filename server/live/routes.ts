@@ -1,7 +1,8 @@
 import { PassThrough } from 'node:stream';
-import { Refusal } from '@lotlight/domain/errors';
+import { forbidden, Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import type { Member } from '../auth/identify';
+import type { Db } from '../db/connect';
 import type { Routes } from '../http/routes';
 import { createHub, type Watcher } from './hub';
 
@@ -30,6 +31,18 @@ function openStream(member: Member, watchers: Set<Watcher>) {
   return stream;
 }
 
+/** Throws if the session, the membership or `workLeads` is no longer as in `member`. */
+async function assertAccessUnchanged(db: Db, member: Member) {
+  await db
+    .selectFrom('sessions')
+    .innerJoin('memberships', 'memberships.userId', 'sessions.userId')
+    .select('sessions.id')
+    .where('sessions.id', '=', member.sessionId)
+    .where('dealershipId', '=', member.dealershipId)
+    .where('workLeads', '=', member.permissions.workLeads)
+    .executeTakeFirstOrThrow(forbidden);
+}
+
 export const liveRoutes: Routes = async (app, context) => {
   const hub = createHub(context);
   let isClosing = false;
@@ -55,12 +68,20 @@ export const liveRoutes: Routes = async (app, context) => {
       if (isClosing) {
         throw new Refusal('unavailable', 'The server is restarting');
       }
+      const stream = openStream(request.member, hub.watchers);
+      try {
+        // A revocation between the access check and the subscription was not delivered.
+        await assertAccessUnchanged(context.db, request.member);
+      } catch (error) {
+        stream.destroy();
+        throw error;
+      }
       return reply
         .type('text/event-stream')
         .header('cache-control', 'no-store, no-transform')
         .header('x-accel-buffering', 'no')
         .header('connection', 'close')
-        .send(openStream(request.member, hub.watchers));
+        .send(stream);
     },
   );
 };

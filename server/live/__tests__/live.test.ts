@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { watchLive } from '../../../test/support/live';
 import { serverForTests } from '../../../test/support/testServer';
+import { buildApp } from '../../app';
 import { openContext } from '../../context';
 import { startServer } from '../../start';
 import { LIVE_CHANNEL } from '../announce';
@@ -50,6 +51,22 @@ test.each([
   await stream.ended;
   await stream.hears([{ topic: 'access', id: sam.user.id }]);
   expect((await watch(sam)).status).toBe(status);
+});
+
+test('a membership revoked just after the access check gets no stream', async () => {
+  const { user, headers } = await server.addMember('sales');
+  const app = buildApp(server.context);
+  app.addHook('preHandler', async () => {
+    await server.db
+      .deleteFrom('memberships')
+      .where('userId', '=', user.id)
+      .execute();
+  });
+  const url = await app.listen({ host: server.context.settings.HOST, port: 0 });
+
+  const stream = await watchLive(url, { headers }).finally(() => app.close());
+
+  expect(stream.status).toBe(403);
 });
 
 test('streams end when the database connection drops, and new ones work', async () => {
