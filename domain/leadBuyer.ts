@@ -33,7 +33,7 @@ const nameKey = (name: string) =>
     .sort()
     .join('');
 
-function compare(a: Buyer, b: Buyer) {
+function compareBuyers(a: Buyer, b: Buyer) {
   const keysOf = ({ buyerName, buyerPhone, buyerEmail }: Buyer) => [
     buyerName === UNNAMED_BUYER ? null : nameKey(buyerName),
     buyerPhone && phoneKey(buyerPhone),
@@ -45,18 +45,21 @@ function compare(a: Buyer, b: Buyer) {
   );
   const details = [name, phone, email];
   return {
+    sameName: name === true,
     shareContact: Boolean(phone || email),
     agreements: details.filter(Boolean).length,
     disagree: details.includes(false),
   };
 }
 
+export const hasSameName = (a: Buyer, b: Buyer) => compareBuyers(a, b).sameName;
+
 /** Safe to merge: a couple may share a phone, so no detail may differ. */
 export function isSameBuyer(a: Buyer, b: Buyer): boolean {
-  const { shareContact, disagree } = compare(a, b);
+  const { shareContact, disagree } = compareBuyers(a, b);
   return shareContact && !disagree;
 }
 
 /** Wider, for erasure: also one who changed their number, address or spelling. */
 export const isLikelySameBuyer = (a: Buyer, b: Buyer) =>
-  isSameBuyer(a, b) || compare(a, b).agreements >= 2;
+  isSameBuyer(a, b) || compareBuyers(a, b).agreements >= 2;

@@ -1,4 +1,8 @@
-import { ERASED_BUYER, isLikelySameBuyer } from '@lotlight/domain/leadBuyer';
+import {
+  ERASED_BUYER,
+  hasSameName,
+  isLikelySameBuyer,
+} from '@lotlight/domain/leadBuyer';
 import type { Member } from '../auth/identify';
 import type { Db } from '../db/connect';
 import { logAccess } from '../dealerships/accessLog';
@@ -10,20 +14,48 @@ import {
   NOW,
   updateLead,
 } from './rows';
+import type { LeadRow } from './tables';
 
-const NOTHING_PERSONAL = {
+const ERASED_FIELDS = {
   buyerName: ERASED_BUYER,
   buyerPhone: null,
   buyerEmail: null,
   message: '',
+  // Free text: for a mail from the buyer it is the sender's name.
+  source: '',
   tradeIn: null,
   followUpOn: null,
   erasedAt: NOW,
 };
 
 /**
- * Blanks a buyer's details, messages and notes in every lead of theirs, and gives
- * those leads' ids. Statuses and times stay, so no count or figure changes.
+ * Locks `first` and the buyer's other leads. A match under the same name can add a
+ * phone or e-mail address, which is then searched too.
+ */
+async function lockLeadsOfBuyer(trx: Db, first: LeadRow) {
+  const leadsById = new Map([[first.id, first]]);
+  // A Map iterator also visits the entries that the loop adds.
+  for (const lead of leadsById.values()) {
+    if (lead.id !== first.id && !hasSameName(lead, first)) {
+      continue;
+    }
+    const candidates = await lockLeadsSharingContact(
+      trx,
+      lead.dealershipId,
+      lead,
+    );
+    for (const candidate of candidates) {
+      if (isLikelySameBuyer(candidate, lead)) {
+        leadsById.set(candidate.id, candidate);
+      }
+    }
+  }
+  return [...leadsById.values()];
+}
+
+/**
+ * Clears a buyer's details, messages and notes in every lead of theirs, and returns
+ * those leads' ids. Statuses and timestamps stay, so no count changes.
  */
 export const eraseBuyer = (
   db: Db,
@@ -32,24 +64,20 @@ export const eraseBuyer = (
 ) =>
   db.transaction().execute(async trx => {
     await lockBuyers(trx, dealershipId);
-    const named = await lockLead(trx, dealershipId, leadId);
-    const others = await lockLeadsSharingContact(trx, dealershipId, named);
-    const leads = [
-      named,
-      ...others.filter(
-        lead => lead.id !== leadId && isLikelySameBuyer(lead, named),
-      ),
-    ];
+    const leads = await lockLeadsOfBuyer(
+      trx,
+      await lockLead(trx, dealershipId, leadId),
+    );
     const leadIds = leads.map(lead => lead.id);
 
     await trx
       .updateTable('leadActivities')
       .set({ text: '' })
       .where('leadId', 'in', leadIds)
-      .where('type', 'not in', ['created', 'assigned'])
+      .where('type', '!=', 'assigned')
       .execute();
     for (const lead of leads) {
-      await updateLead(trx, lead, NOTHING_PERSONAL, userId);
+      await updateLead(trx, lead, ERASED_FIELDS, userId);
       await addActivity(trx, lead, { type: 'erased', userId });
     }
     await logAccess(trx, {

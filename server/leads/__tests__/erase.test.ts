@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { UNNAMED_BUYER } from '@lotlight/domain/leadBuyer';
 import { intakeOf } from '../../../test/leads/intake';
 import { adf } from '../../../test/leads/messages';
 import { serverForTests } from '../../../test/support/testServer';
@@ -62,4 +63,39 @@ test('erasure leaves nothing of a buyer in any table, and every count', async ()
 
   await intake.send(adf());
   expect(await tablesHolding(personal)).toEqual([]);
+});
+
+const PHONE = { buyerPhone: '512-555-0199' };
+const EMAIL = { buyerEmail: 'dana@example.com' };
+
+test("erasure follows a buyer's phone to the leads that have only their e-mail address", async () => {
+  const owner = await server.addMember();
+  const phoneOnly = await owner.addLead(PHONE);
+  const both = await owner.addLead({ ...PHONE, ...EMAIL });
+  const emailOnly = await owner.addLead(EMAIL);
+
+  const { body } = await owner.post(`/leads/${phoneOnly.id}/erase`);
+
+  expect(body.leadIds).toEqual([phoneOnly.id, both.id, emailOnly.id]);
+});
+
+test('erasure does not reach another person through an unnamed lead with their shared phone', async () => {
+  const owner = await server.addMember();
+  const buyer = await owner.addLead(PHONE);
+  const unnamed = await owner.addLead({ ...PHONE, buyerName: UNNAMED_BUYER });
+  await owner.addLead({ ...PHONE, buyerName: 'Al Reyes' });
+
+  const { body } = await owner.post(`/leads/${buyer.id}/erase`);
+
+  expect(body.leadIds).toEqual([buyer.id, unnamed.id]);
+});
+
+test("erasure clears a source that holds the buyer's name", async () => {
+  const owner = await server.addMember();
+  const name = 'Ottoline Quarrie';
+  const lead = await owner.addLead({ buyerName: name, source: name });
+
+  await owner.post(`/leads/${lead.id}/erase`);
+
+  expect(await tablesHolding('quarrie')).toEqual([]);
 });
