@@ -130,6 +130,20 @@ test('a follow-up date counts as a touch only until the buyer writes again', asy
   expect(await reminded()).toEqual(addresses(owner, manager));
 });
 
+test('the reminder is still sent when the assignee is removed from the staff', async () => {
+  const { owner, manager, sam } = await team();
+  await owner.addLead({ assigneeId: sam.user.id });
+  await delivered();
+
+  await server.db
+    .deleteFrom('memberships')
+    .where('userId', '=', sam.user.id)
+    .execute();
+  await bringJobsForward(server);
+
+  expect(await recipients()).toEqual(addresses(owner, manager));
+});
+
 test('an alert waits for a mail server that is down', async () => {
   const port = await freePort();
   const cutOff = await startTestServer({
