@@ -36,3 +36,16 @@ export const getDealership = (db: Db, id: string): Promise<Dealership> =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('Dealership'))
     .then(toDealership);
+
+/**
+ * Blocks `changeDealership` until `trx` ends. Call it before locking a vehicle:
+ * a mileage conversion locks in that order, and the reverse order would deadlock.
+ */
+export async function lockDealershipSettings(trx: Db, id: string) {
+  await trx
+    .selectFrom('dealerships')
+    .select('id')
+    .where('id', '=', id)
+    .forKeyShare()
+    .execute();
+}

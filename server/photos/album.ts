@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { isBackingUp } from '../backup/lock';
 import type { Context } from '../context';
 import type { Db } from '../db/connect';
+import { lockDealershipSettings } from '../dealerships/queries';
 import { createOnce, type RetryKey } from '../http/idempotency';
 import { announce } from '../live/announce';
 import { removePhotoFiles, writePhoto, type CarKey } from './files';
@@ -19,12 +20,13 @@ const selectAlbum = (db: Db, { dealershipId, vehicleId }: CarKey) =>
 
 const noSuchCar = () => notFound('Vehicle');
 
-/** Holds the car's row, so that parallel uploads see each other. */
-async function changeAlbum(
+/** Locks the vehicle's row, which serializes concurrent changes to `photoIds`. */
+async function updatePhotoIds(
   trx: Db,
   car: CarKey,
   change: (photoIds: string[]) => string[],
 ) {
+  await lockDealershipSettings(trx, car.dealershipId);
   const { photoIds } = await selectAlbum(trx, car)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(noSuchCar);
@@ -60,7 +62,9 @@ export async function storePhoto(
     createOnce(trx, retryKey, async photoId => {
       await writePhoto(context, car, photoId, photo);
       try {
-        await changeAlbum(trx, car, photoIds => withAdded(photoIds, photoId));
+        await updatePhotoIds(trx, car, photoIds =>
+          withAdded(photoIds, photoId),
+        );
       } catch (error) {
         await removePhotoFiles(context, car, photoId);
         throw error;
@@ -93,7 +97,7 @@ export async function reorderPhotos(db: Db, car: CarKey, paths: string[]) {
   await db
     .transaction()
     .execute(trx =>
-      changeAlbum(trx, car, photoIds => [
+      updatePhotoIds(trx, car, photoIds => [
         ...new Set([
           ...wanted.filter(id => photoIds.includes(id)),
           ...photoIds,
@@ -111,7 +115,9 @@ export async function deletePhoto(
   await context.db
     .transaction()
     .execute(trx =>
-      changeAlbum(trx, car, photoIds => photoIds.filter(id => id !== photoId)),
+      updatePhotoIds(trx, car, photoIds =>
+        photoIds.filter(id => id !== photoId),
+      ),
     );
   // A running backup may need the files, which are then left to the sweep.
   if (!(await isBackingUp(context.db))) {

@@ -11,6 +11,7 @@ import {
 } from '@lotlight/domain/vehicleChange';
 import type { Member } from '../auth/identify';
 import type { Db } from '../db/connect';
+import { lockDealershipSettings } from '../dealerships/queries';
 import { createOnce, type RetryKey } from '../http/idempotency';
 import { announce } from '../live/announce';
 import { explainDuplicateVin, refuseHeldStockNumber } from './duplicates';
@@ -66,6 +67,7 @@ async function changeVehicle(
   return db
     .transaction()
     .execute(async trx => {
+      await lockDealershipSettings(trx, dealershipId);
       const before = await lockVehicle(trx, dealershipId, id);
       const outcome = change(before, clockIn(timeZone));
       const { vehicle, events } = outcome;
@@ -74,7 +76,7 @@ async function changeVehicle(
       }
       vin = vehicle.vin;
       const isRenumbered = vehicle.stockNumber !== before.stockNumber;
-      // Numbers change hands one at a time: two cars that traded them at once would deadlock.
+      // Serialized: two vehicles that swapped VINs or stock numbers concurrently would deadlock.
       if (isRenumbered || vin !== before.vin) {
         await lockSeries(trx, author);
       }

@@ -10,7 +10,7 @@ import { mailCausedBy } from '../support/mail';
 import { addOfficeOwner } from '../support/office';
 import { startTestServer } from '../support/testServer';
 import { startLink } from './support/link';
-import { holdCar } from './support/locks';
+import { lockVehicleRow } from './support/locks';
 
 jest.mock('@lotlight/domain/live', () => ({ LIVE_HEARTBEAT_SECONDS: 3 }));
 
@@ -56,19 +56,19 @@ async function expectFullService() {
   await stream.hears([{ topic: 'leads', id }]);
 }
 
-test('cut off, every door says why; back, requests, alerts and live updates resume', async () => {
+test('cut off, every route answers 503; back, requests, alerts and live updates resume', async () => {
   const { office } = await addOfficeOwner(server);
   const intake = await intakeOf(server, owner);
   const stream = await watchLive(server.url, owner);
-  const held = await holdCar(directUrl, car);
-  const halfway = reprice();
-  await held.untilWaitedFor();
+  const lock = await lockVehicleRow(directUrl, car);
+  const inFlight = reprice();
+  await lock.waitForBlockedQueries();
 
   link.cut();
-  await held.release();
+  await lock.release();
   const { email, password } = owner.user;
   const answers = await Promise.all([
-    halfway,
+    inFlight,
     owner.get('/health'),
     owner.get('/vehicles'),
     owner.get('/live'),
@@ -104,23 +104,23 @@ test('frozen, requests are refused instead of left hanging; back, everything res
 });
 
 test('after a failover, a write that was stranded halfway fails, and its locks are freed', async () => {
-  const held = await holdCar(directUrl, car);
+  const lock = await lockVehicleRow(directUrl, car);
   const stranded = reprice();
-  await held.untilWaitedFor();
+  await lock.waitForBlockedQueries();
   link.freeze();
   link.restore();
-  await held.release();
+  await lock.release();
 
   expect(await stranded).toMatchObject(UNAVAILABLE);
   await untilOk(reprice);
 });
 
 test('a statement that is only slow is left to finish', async () => {
-  const held = await holdCar(directUrl, car);
+  const lock = await lockVehicleRow(directUrl, car);
   const waiting = reprice();
-  await held.untilWaitedFor();
+  await lock.waitForBlockedQueries();
   await sleep(LIMITS.silentDatabaseSeconds * 3_000);
-  await held.release();
+  await lock.release();
   expect((await waiting).status).toBe(200);
 });
 

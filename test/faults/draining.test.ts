@@ -1,6 +1,6 @@
 import { eventually } from '../support/eventually';
 import { watchLive } from '../support/live';
-import { holdCar } from './support/locks';
+import { lockVehicleRow } from './support/locks';
 import { createProcessRig } from './support/processRig';
 
 let rig;
@@ -13,16 +13,16 @@ test('on SIGTERM the server takes nothing new, finishes what it has, and exits c
   const { client } = await server.as(owner);
   const car = await client.addVehicle();
   const stream = await watchLive(server.url, owner);
-  const held = await holdCar(rig.environment.DATABASE_URL, car);
-  const halfway = client.patch(`/vehicles/${car.id}`, { priceCents: 100 });
-  await held.untilWaitedFor();
+  const lock = await lockVehicleRow(rig.environment.DATABASE_URL, car);
+  const inFlight = client.patch(`/vehicles/${car.id}`, { priceCents: 100 });
+  await lock.waitForBlockedQueries();
 
   const exitCode = server.stop('SIGTERM');
   await stream.ended;
   await eventually(() => expect(client.get('/health')).rejects.toThrow());
-  await held.release();
+  await lock.release();
 
-  expect(await halfway).toMatchObject({
+  expect(await inFlight).toMatchObject({
     status: 200,
     body: { priceCents: 100 },
   });
@@ -37,7 +37,7 @@ test('on SIGTERM the server takes nothing new, finishes what it has, and exits c
     expect.objectContaining({
       method: 'PATCH',
       status: 200,
-      reqId: (await halfway).headers.get('x-request-id'),
+      reqId: (await inFlight).headers.get('x-request-id'),
     }),
   );
 });

@@ -1,3 +1,4 @@
+import { lockVehicleRow } from '../../../test/faults/support/locks';
 import { addOfficeOwner } from '../../../test/support/office';
 import { serverForTests } from '../../../test/support/testServer';
 import { getDealership } from '../../dealerships/queries';
@@ -97,6 +98,21 @@ describe('changing the distance unit with cars on the lot', () => {
 
     await save({ distanceUnit: 'mi', mileages: 'convert' });
     expect(await mileageOf(owner, car)).toBe(48_208);
+  });
+
+  test('waits for a concurrent edit, and converts its mileage', async () => {
+    const { owner, save } = await openSettings();
+    const vehicle = await owner.addVehicle({ mileage: 10 });
+    const lock = await lockVehicleRow(server.environment.DATABASE_URL, vehicle);
+    const edit = owner.patch(`/vehicles/${vehicle.id}`, { mileage: 1_000 });
+    await lock.waitForBlockedQueries(1);
+    const conversion = save({ distanceUnit: 'km', mileages: 'convert' });
+    await lock.waitForBlockedQueries(2);
+
+    await lock.release();
+    await Promise.all([edit, conversion]);
+
+    expect(await mileageOf(owner, vehicle)).toBe(1_609);
   });
 
   test('keeps the numbers when the unit was wrong all along', async () => {
