@@ -11,7 +11,7 @@ import { formsOn } from './support/forms';
 import { requestsFor } from './support/requests';
 
 const RUNS = Number(process.env.RUNS ?? 12);
-const SPOILS_THE_SHOP =
+const INVALIDATES_FIXTURE =
   /^DELETE|^POST .*(logout|sign-|password|consent|erase|staff|lead-address)/;
 
 const stockFile = new FormData();
@@ -31,8 +31,8 @@ const server = serverForTests(async () => {
 });
 afterAll(() => standIns.close());
 
-/** A shop with two of all that is paged, and the values that get a request past the first checks. */
-async function openBusyShop() {
+/** A dealership with two rows in every paged list, and field values that pass validation. */
+async function createFixture() {
   const shop = await openShop(server);
   const { owner, office, ids } = shop;
   await Promise.all([
@@ -68,7 +68,7 @@ async function openBusyShop() {
 }
 
 /** The form that posts to this route, from its own page or one above it. */
-async function formFor(route, { shop, known }) {
+async function getFormFields(route, { shop, known }) {
   const action = pathIn(shop, route);
   for (let page = action; page; page = page.replace(/\/[^/]*$/, '')) {
     const { body } = await shop.office.get(
@@ -88,36 +88,34 @@ async function formFor(route, { shop, known }) {
   return { _csrf: shop.office.csrfToken, confirmation: '12345678' };
 }
 
-async function tryRoute(route, setting, seed) {
-  const { shop } = setting;
+async function fuzzRoute(route, fixture, seed) {
+  const { shop } = fixture;
   const isOffice = route.url.startsWith('/office');
   const given = shop.bodies[route.name] ?? UPLOADS[route.url];
   const isForm =
     isOffice && route.method === 'POST' && !(given instanceof FormData);
-  const example = isForm ? await formFor(route, setting) : given;
+  const example = isForm ? await getFormFields(route, fixture) : given;
   const cursor =
     route.schema?.querystring?.shape?.cursor &&
     (await shop.owner.get(`${pathIn(shop, route)}?limit=1`)).body.nextCursor;
-  const sender = isOffice ? shop.office : shop.owner;
+  const client = isOffice ? shop.office : shop.owner;
 
   const property = fc.asyncProperty(
-    fc.noBias(requestsFor(route, { ...setting, example, cursor })),
+    fc.noBias(requestsFor(route, { ...fixture, example, cursor })),
     async ({ path, body, headers }) => {
-      const answer = await sender.send(route.method, path, body, {
+      const response = await client.send(route.method, path, body, {
         'csrf-token': shop.office.csrfToken,
         ...headers,
       });
-      (global.TALLY[route.name] ??= {})[answer.status] =
-        (global.TALLY[route.name]?.[answer.status] ?? 0) + 1; // TALLY
-      if (answer.status >= 500) {
+      if (response.status >= 500) {
         throw new Error(
           server.logLines.find(line =>
-            line.includes(answer.headers.get('x-request-id')),
+            line.includes(response.headers.get('x-request-id')),
           ),
         );
       }
-      if (answer.status >= 400 && typeof answer.body === 'object') {
-        errorBodySchema.parse(answer.body);
+      if (response.status >= 400 && typeof response.body === 'object') {
+        errorBodySchema.parse(response.body);
       }
     },
   );
@@ -134,26 +132,19 @@ async function tryRoute(route, setting, seed) {
 test(
   'no request to any route causes a server error or a hang',
   async () => {
-    global.TALLY = {}; // TALLY
     const routes = (await listRoutes(server.context)).filter(
       ({ url }) => url !== '/live',
     );
     const failures = [];
     let { seed } = fc.readConfigureGlobal();
-    let setting;
+    let fixture;
     for (const route of routes) {
-      setting ??= await openBusyShop();
-      await tryRoute(route, setting, seed++).catch(({ message, cause }) =>
+      fixture ??= await createFixture();
+      await fuzzRoute(route, fixture, seed++).catch(({ message, cause }) =>
         failures.push(`${route.name}: ${message.slice(0, 1_000)}\n${cause}`),
       );
-      setting = SPOILS_THE_SHOP.test(route.name) ? undefined : setting;
+      fixture = INVALIDATES_FIXTURE.test(route.name) ? undefined : fixture;
     }
-    require('fs').writeFileSync(
-      '/tmp/faults-tally.txt',
-      Object.entries(global.TALLY)
-        .map(([k, v]) => k + ' ' + JSON.stringify(v))
-        .join('\n'),
-    ); // TALLY
     expect(routes.length).toBeGreaterThan(60);
     expect(failures).toEqual([]);
   },
