@@ -1,5 +1,6 @@
 import { createTransport, type Transporter } from 'nodemailer';
 import { Refusal } from '@lotlight/domain/errors';
+import { LIMITS } from '@lotlight/domain/limits';
 import type { Context } from '../context';
 
 export interface Mail {
@@ -10,7 +11,7 @@ export interface Mail {
 
 async function withSmtp(
   { settings, log }: Context,
-  talk: (transport: Transporter) => Promise<unknown>,
+  operation: (transport: Transporter) => Promise<unknown>,
 ) {
   if (!settings.SMTP_URL) {
     throw new Refusal(
@@ -20,12 +21,12 @@ async function withSmtp(
   }
   const transport = createTransport({
     url: settings.SMTP_URL,
-    connectionTimeout: 5_000,
-    greetingTimeout: 5_000,
-    socketTimeout: 15_000,
+    connectionTimeout: LIMITS.smtpConnectSeconds * 1_000,
+    greetingTimeout: LIMITS.smtpConnectSeconds * 1_000,
+    socketTimeout: LIMITS.smtpIdleSeconds * 1_000,
   });
   try {
-    await talk(transport);
+    await operation(transport);
   } catch (err) {
     log.error({ err }, 'mail not sent');
     throw new Refusal(

@@ -1,10 +1,10 @@
 import * as oidc from 'openid-client';
 import { z } from 'zod';
 import { emailSchema, text } from '@lotlight/domain/fields';
+import { LIMITS } from '@lotlight/domain/limits';
 import type { Settings } from '../../settings';
 
 export const CALLBACK_PATH = '/auth/google/callback';
-const TIMEOUT_SECONDS = 10;
 
 /** The secrets that tie Google's answer to our request. */
 export interface Checks {
@@ -49,7 +49,7 @@ export function googleProvider(settings: Settings) {
   const configuration = async () =>
     (discovered ??= await oidc.discovery(issuer, clientId, secret, undefined, {
       execute,
-      timeout: TIMEOUT_SECONDS,
+      timeout: LIMITS.googleRequestSeconds,
     }));
 
   return {
