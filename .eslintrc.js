@@ -17,6 +17,26 @@ const importDirections = [
   },
 ];
 
+// APIs that work in the browser preview and in Jest, but not on a phone.
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    { name: 'URL', message: "React Native's URL parses only http(s) URLs." },
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+      message: 'Hermes does not implement this Intl API.',
+    },
+    {
+      selector: 'MemberExpression[property.name=/^format(ToParts|Range)/]',
+      message: 'Hermes lacks this method or returns unreliable parts on iOS.',
+    },
+  ],
+};
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -41,6 +61,11 @@ module.exports = {
     {
       files: ['src/**', 'native/**', 'App.tsx'],
       rules: { 'react-native/no-color-literals': 'error' },
+    },
+    {
+      files: ['src/**', 'domain/**', 'native/**', 'App.tsx'],
+      excludedFiles: ['**/__tests__/**'],
+      rules: hermesRules,
     },
     {
       files: ['server/**', 'dev/**', 'test/**', 'bench/**', 'scripts/**'],
