@@ -1,5 +1,16 @@
-import { Linking } from 'react-native';
+import { closeBrowser, openBrowser } from '@swan-io/react-native-browser';
+import { Linking, Platform } from 'react-native';
 import { APP_LINK_PREFIX, type Links } from '../src/services/device';
+
+// App Review rejects a sign-in that switches to Safari. Android keeps `Linking`,
+// because `openBrowser` crashes there when no browser is installed.
+const needsSafariView = (url: string) =>
+  Platform.OS === 'ios' && /^https?:/.test(url);
+
+async function openSafariView(url: string) {
+  await openBrowser(url, { dismissButtonStyle: 'cancel' });
+  return true;
+}
 
 async function openExternalApp(url: string) {
   // `canOpenURL` gives false negatives, so it only classifies a failure.
@@ -16,13 +27,16 @@ async function openExternalApp(url: string) {
 }
 
 export const links: Links = {
-  open: openExternalApp,
+  open: url =>
+    needsSafariView(url) ? openSafariView(url) : openExternalApp(url),
   openSettings: () => Linking.openSettings(),
   initial: async () => (await Linking.getInitialURL()) ?? null,
   subscribe(listener) {
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      listener(url),
-    );
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      // The Safari view stays open after it redirects to the app.
+      closeBrowser();
+      listener(url);
+    });
     return () => subscription.remove();
   },
   signInReturnUrl: `${APP_LINK_PREFIX}sign-in`,

@@ -1,7 +1,39 @@
-import { Linking } from 'react-native';
+import { closeBrowser, openBrowser } from '@swan-io/react-native-browser';
+import { Linking, Platform } from 'react-native';
 import { links } from '../links';
 
+jest.mock('@swan-io/react-native-browser', () => ({
+  openBrowser: jest.fn(),
+  closeBrowser: jest.fn(),
+}));
+
 const PHONE_URL = 'tel:+13125550142';
+const SIGN_IN_URL = 'https://api.lotlight.test/auth/google/start';
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
+
+it('opens a web URL in the Safari view on iOS', async () => {
+  expect(await links.open(SIGN_IN_URL)).toBe(true);
+  expect(openBrowser.mock.lastCall[0]).toBe(SIGN_IN_URL);
+  expect(Linking.openURL).not.toHaveBeenCalled();
+});
+
+it('opens a web URL in the default browser on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  Linking.openURL.mockResolvedValue(true);
+  expect(await links.open(SIGN_IN_URL)).toBe(true);
+  expect(Linking.openURL).toHaveBeenCalledWith(SIGN_IN_URL);
+  expect(openBrowser).not.toHaveBeenCalled();
+});
+
+it('closes the Safari view when a link returns to the app', () => {
+  links.subscribe(jest.fn());
+  Linking.addEventListener.mock.lastCall[1]({ url: links.signInReturnUrl });
+  expect(closeBrowser).toHaveBeenCalledTimes(1);
+});
 
 it('opens a URL for which canOpenURL gives a false negative', async () => {
   Linking.openURL.mockResolvedValue(true);

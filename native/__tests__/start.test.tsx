@@ -10,6 +10,7 @@ jest.mock('@zxing/library', () => mockRecordEvaluation('barcode reader'));
 jest.mock('react-native-chart-kit/v2', () => mockRecordEvaluation('chart'));
 
 jest.mock('@d11/react-native-fast-image', () => 'FastImage');
+jest.mock('@swan-io/react-native-browser', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-keychain', () => ({
   getGenericPassword: async () => false,
