@@ -1,10 +1,16 @@
 import { AppProviders, type AppProps } from './src/components/AppProviders';
+import { AppVersionContext } from './src/hooks/useAppVersion';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
-export function App(props: AppProps) {
+export function App({
+  appVersion,
+  ...props
+}: AppProps & { appVersion: string }) {
   return (
-    <AppProviders {...props}>
-      <RootNavigator />
-    </AppProviders>
+    <AppVersionContext value={appVersion}>
+      <AppProviders {...props}>
+        <RootNavigator />
+      </AppProviders>
+    </AppVersionContext>
   );
 }

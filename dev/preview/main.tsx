@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 import { App } from '../../App';
+import { version } from '../../package.json';
 import { fonts } from '../../src/constants/theme';
 import { browserDevice } from './device';
 
@@ -18,5 +19,9 @@ Object.assign(TextInput.State, {
 });
 
 createRoot(document.getElementById('root')!).render(
-  <App device={browserDevice} apiUrl={`${location.origin}/api`} />,
+  <App
+    device={browserDevice}
+    apiUrl={`${location.origin}/api`}
+    appVersion={version}
+  />,
 );

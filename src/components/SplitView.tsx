@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../constants/theme';
 import { useIsTablet } from '../hooks/useIsTablet';
@@ -11,10 +11,17 @@ export interface SplitViewProps {
 
 export function SplitView({ list, detail }: SplitViewProps) {
   const isTablet = useIsTablet();
+  // Once shown, `detail` stays mounted, so that a rotation or resize keeps typed text.
+  const [isDetailMounted, setIsDetailMounted] = useState(isTablet);
+  if (isTablet && !isDetailMounted) {
+    setIsDetailMounted(true);
+  }
   return (
     <View style={styles.panes}>
       <View style={isTablet ? styles.list : styles.whole}>{list}</View>
-      {isTablet && <View style={styles.detail}>{detail}</View>}
+      {isDetailMounted && (
+        <View style={isTablet ? styles.detail : styles.hidden}>{detail}</View>
+      )}
     </View>
   );
 }
@@ -23,6 +30,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   whole: { flex: 1 },
   list: { width: sizes.listPane, maxWidth: '48%' },
+  hidden: { display: 'none' },
   detail: {
     flex: 1,
     overflow: 'hidden',

@@ -2,9 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { commonText } from '../constants/text/common';
 import { confirm } from '../stores/dialog';
-import { holdUnsavedEdits } from '../stores/unsavedEdits';
+import { hasUnsavedEdits, holdUnsavedEdits } from '../stores/unsavedEdits';
 
-export const confirmDiscard = () =>
+const confirmDiscard = () =>
   confirm({
     title: commonText.discardTitle,
     message: commonText.discardMessage,
@@ -12,6 +12,10 @@ export const confirmDiscard = () =>
     cancelLabel: commonText.keepEditing,
     destructive: true,
   });
+
+/** Resolves to true if no form has unsaved edits, or if the user discards them. */
+export const confirmDiscardIfDirty = async () =>
+  !hasUnsavedEdits() || confirmDiscard();
 
 /** Asks before unsaved edits are lost to leaving the screen or the dealership. */
 export function useDiscardGuard(dirty: boolean) {

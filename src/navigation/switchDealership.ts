@@ -1,12 +1,11 @@
-import { confirmDiscard } from '../hooks/useDiscardGuard';
+import { confirmDiscardIfDirty } from '../hooks/useDiscardGuard';
 import { activateDealership } from '../stores/dealerships';
-import { hasUnsavedEdits } from '../stores/unsavedEdits';
 
-/** Switching closes every screen. Resolves to false if the user kept their edits. */
+/** Switching unmounts every screen. Resolves to false if the user keeps unsaved edits. */
 export async function switchDealership(dealershipId: string) {
-  const agreed = !hasUnsavedEdits() || (await confirmDiscard());
-  if (agreed) {
+  const isConfirmed = await confirmDiscardIfDirty();
+  if (isConfirmed) {
     activateDealership(dealershipId);
   }
-  return agreed;
+  return isConfirmed;
 }

@@ -3,7 +3,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Store from 'lucide-react-native/icons/store';
 import { StyleSheet, View } from 'react-native';
-import { version } from '../../package.json';
 import { AiConsentRow } from '../components/account/AiConsentRow';
 import { Initials } from '../components/account/Initials';
 import { LeadAlertsRow } from '../components/account/LeadAlertsRow';
@@ -16,6 +15,8 @@ import { accountText } from '../constants/text/account';
 import { settingsText } from '../constants/text/settings';
 import { space } from '../constants/theme';
 import { useFreshUser } from '../hooks/useAccount';
+import { useAppVersion } from '../hooks/useAppVersion';
+import { confirmDiscardIfDirty } from '../hooks/useDiscardGuard';
 import { useMembership } from '../hooks/useMembership';
 import { useSessionKeeper } from '../hooks/useSessionKeeper';
 import type { ScreenProps } from '../types/navigation';
@@ -24,6 +25,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const user = useFreshUser();
   const { dealership, role, permissions } = useMembership();
   const { signOut } = useSessionKeeper();
+  const appVersion = useAppVersion();
+
+  async function handleSignOut() {
+    if (await confirmDiscardIfDirty()) {
+      await signOut();
+    }
+  }
+
   return (
     <Screen>
       <FormLayout>
@@ -68,12 +77,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             tone="red"
             title={accountText.signOut}
             trailing={null}
-            onPress={signOut}
+            onPress={handleSignOut}
           />
         </Card>
 
         <AppText variant="monoSmall" color="textHint" style={styles.version}>
-          {settingsText.version(version)}
+          {settingsText.version(appVersion)}
         </AppText>
       </FormLayout>
     </Screen>

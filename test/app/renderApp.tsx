@@ -31,7 +31,7 @@ export async function renderApp({
         <OnlyScreen>{ui}</OnlyScreen>
       </AppProviders>
     ) : (
-      <App {...props} />
+      <App {...props} appVersion="1.2.3" />
     ),
   );
   await act(async () => {});

@@ -1,0 +1,4 @@
+import { requiredContext } from '../utils/requiredContext';
+
+export const [AppVersionContext, useAppVersion] =
+  requiredContext<string>('app version');
