@@ -45,5 +45,5 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: space.sm },
+  value: { flex: 1, minWidth: 0, paddingVertical: space.sm },
 });

@@ -6,25 +6,26 @@ import { pause } from '../utils/pause';
 import { toast } from '../utils/toast';
 import { useLogActivity } from './useLeadWrites';
 
-const RETRIES = 3;
+const MAX_RETRIES = 3;
 const DOUBLE_TAP_MS = 700;
 
-/** Opens the dialer, messages or mail, and logs it only if that app opened. */
+/** Opens the dialer, messages or mail, and logs an activity only if that app opened. */
 export function useContactBuyer(lead: Lead) {
   const { links } = useDevice();
   const { mutateAsync } = useLogActivity(lead, {
-    // Leaving for the other app can cut the request off. A retry waits until
-    // ours is in front again, and repeats the idempotency key.
-    retry: (failures, error) => failures < RETRIES && isUnreachable(error),
+    // Moving to the background can abort the request. React Query defers the
+    // retry until the app is in the foreground, and the idempotency key is reused.
+    retry: (failureCount, error) =>
+      failureCount < MAX_RETRIES && isUnreachable(error),
     quiet: isUnreachable,
   });
 
-  function log(way: ContactWay): Promise<unknown> {
-    return mutateAsync({ type: way }).catch(error => {
+  function logContact(way: ContactWay, startedAt: number): Promise<unknown> {
+    return mutateAsync({ type: way, startedAt }).catch(error => {
       if (isUnreachable(error)) {
         toast.error(leadText.notLogged[way], {
           label: leadText.logAgain,
-          onPress: () => log(way),
+          onPress: () => logContact(way, startedAt),
         });
       }
     });
@@ -33,7 +34,9 @@ export function useContactBuyer(lead: Lead) {
   return (way: ContactWay, link: string) =>
     links.open(link).then(
       // Long enough to absorb a double tap, but a slow network must not block a redial.
-      () => Promise.race([log(way), pause(DOUBLE_TAP_MS)]),
+      hasOpened =>
+        hasOpened &&
+        Promise.race([logContact(way, Date.now()), pause(DOUBLE_TAP_MS)]),
       () => toast.error(leadText.notOnDevice),
     );
 }

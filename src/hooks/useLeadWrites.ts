@@ -8,13 +8,17 @@ import type {
 import { afterActivity, afterChanges } from '@lotlight/domain/leadProgress';
 import { useQueryClient } from '@tanstack/react-query';
 import {
-  anticipate,
+  applyOptimisticUpdate,
   leadKeys,
   refreshLeads,
+  rollBackPendingWrites,
   storeLead,
+  storeSavedLead,
+  type Rollback,
 } from '../services/cache/leadCache';
 import * as leads from '../services/leads';
 import { useApi } from './useApi';
+import { dashboardKey } from './useDashboard';
 import { useFormat } from './useFormat';
 import { useAssignees } from './useLeads';
 import { useMembership } from './useMembership';
@@ -24,22 +28,21 @@ function useRefreshLead() {
   const api = useApi();
   const queryClient = useQueryClient();
   return (id: string) => {
-    void queryClient.invalidateQueries({ queryKey: ['dashboard'] });
+    void queryClient.invalidateQueries({ queryKey: dashboardKey });
     return refreshLeads(queryClient, api, id);
   };
 }
 
-type Undo = () => void;
-type Expected = [
-  changes: Partial<Lead>,
-  activity?: Partial<LeadActivity> & Pick<LeadActivity, 'type'>,
-];
+interface OptimisticUpdate {
+  changes: Partial<Lead>;
+  activity?: Partial<LeadActivity> & Pick<LeadActivity, 'type'>;
+}
 
-/** A write to a lead that shows at once, and is taken back if it fails. */
-function useAnticipatedWrite<Result, Input>(
+/** A write to `lead` that is displayed at once and rolled back if it fails. */
+function useOptimisticWrite<Result, Input>(
   lead: Lead,
-  expect: (input: Input) => Expected,
-  options: WriteOptions<Result, Input, Undo>,
+  getUpdate: (input: Input) => OptimisticUpdate,
+  options: WriteOptions<Result, Input, Rollback>,
 ) {
   const queryClient = useQueryClient();
   const refreshLead = useRefreshLead();
@@ -54,28 +57,28 @@ function useAnticipatedWrite<Result, Input>(
     ...options,
     mutationKey: leadKeys.detail(lead.id),
     onMutate: (input: Input) => {
-      const [changes, activity] = expect(input);
+      const { changes, activity } = getUpdate(input);
       const assigneeName =
         staff.find(({ id }) => id === changes.assigneeId)?.name ?? null;
       const at = new Date().toISOString();
-      const mine = {
+      const activityDefaults = {
         id: at,
         at,
         leadId: lead.id,
         userId: user.id,
         userName: user.displayName,
+        text: '',
+        fromStatus: null,
+        toStatus: null,
       };
-      const added = activity
-        ? [{ ...mine, text: '', fromStatus: null, toStatus: null, ...activity }]
-        : [];
-      return anticipate(
+      return applyOptimisticUpdate(
         queryClient,
         lead,
         { ...lead, ...changes, assigneeName },
-        added,
+        activity ? [{ ...activityDefaults, ...activity }] : [],
       );
     },
-    onError: (_error, _input, undo) => undo?.(),
+    onError: () => rollBackPendingWrites(queryClient, lead.id),
     onSettled: () => {
       void refreshLead(lead.id);
     },
@@ -84,47 +87,57 @@ function useAnticipatedWrite<Result, Input>(
 
 export function useChangeLead(lead: Lead) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const { user } = useMembership();
-  return useAnticipatedWrite(
+  return useOptimisticWrite(
     lead,
     (changes: LeadChanges) => {
       const progress = afterChanges(lead, changes, user.id);
-      const move = {
-        type: 'status',
-        fromStatus: lead.status,
-        toStatus: progress.status,
-      } as const;
-      return [
-        { ...changes, ...progress },
-        move.toStatus === lead.status ? undefined : move,
-      ];
+      return {
+        changes: { ...changes, ...progress },
+        activity:
+          progress.status === lead.status
+            ? undefined
+            : {
+                type: 'status',
+                fromStatus: lead.status,
+                toStatus: progress.status,
+              },
+      };
     },
     {
       send: changes => leads.changeLead(api, lead.id, changes),
-      // Quick taps reach the server in their order.
+      onSuccess: saved => storeSavedLead(queryClient, saved),
+      // Serializes the requests, so that quick taps reach the server in order.
       scope: { id: lead.id },
     },
   );
 }
 
-type Handling = Pick<
-  WriteOptions<LeadActivity, NewActivity, Undo>,
+interface ActivityInput extends NewActivity {
+  /** Not sent. It gives a redial an idempotency key of its own. */
+  startedAt?: number;
+}
+
+type ErrorHandling = Pick<
+  WriteOptions<LeadActivity, ActivityInput, Rollback>,
   'retry' | 'quiet'
 >;
 
-export function useLogActivity(lead: Lead, handling?: Handling) {
+export function useLogActivity(lead: Lead, errorHandling?: ErrorHandling) {
   const api = useApi();
   const { user } = useMembership();
   const { today } = useFormat();
-  return useAnticipatedWrite(
+  return useOptimisticWrite(
     lead,
-    (activity: NewActivity) => [
-      afterActivity(lead, activity.type, user.id, today()),
-      activity,
-    ],
+    ({ type, text = '' }: ActivityInput) => ({
+      changes: afterActivity(lead, type, user.id, today()),
+      activity: { type, text },
+    }),
     {
-      ...handling,
-      send: (activity, key) => leads.logActivity(api, lead.id, activity, key),
+      ...errorHandling,
+      send: ({ type, text }, key) =>
+        leads.logActivity(api, lead.id, { type, text }, key),
     },
   );
 }

@@ -1,4 +1,4 @@
-import { LEAD_STATUSES } from '@lotlight/domain/lead';
+import type { LeadStatus } from '@lotlight/domain/lead';
 import {
   infiniteQueryOptions,
   keepPreviousData,
@@ -45,15 +45,18 @@ export function useLeadList(selection: LeadSelection) {
   return { query, rows };
 }
 
-/** Loads each tab's first page, so that every tab opens at once. */
-export function usePrefetchLeadTabs() {
+/** Prefetches the first page of each of `statuses`, which must be a stable array. */
+export function usePrefetchLeadTabs(statuses: readonly LeadStatus[]) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const canWorkLeads = usePermission('workLeads');
   useEffect(() => {
-    for (const status of LEAD_STATUSES) {
-      void queryClient.prefetchInfiniteQuery(listOptions(api, { status }));
+    if (canWorkLeads) {
+      for (const status of statuses) {
+        void queryClient.prefetchInfiniteQuery(listOptions(api, { status }));
+      }
     }
-  }, [api, queryClient]);
+  }, [api, queryClient, canWorkLeads, statuses]);
 }
 
 export function useLeadCounts(selection: LeadSelection = {}) {
@@ -65,6 +68,9 @@ export function useLeadCounts(selection: LeadSelection = {}) {
     enabled: usePermission('workLeads'),
   }).data;
 }
+
+export const useHasLeads = () =>
+  Object.values(useLeadCounts() ?? {}).some(count => count > 0);
 
 export function useLead(id: string) {
   const api = useApi();

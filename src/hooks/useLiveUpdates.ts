@@ -1,15 +1,12 @@
 import type { LiveChange } from '@lotlight/domain/live';
-import {
-  focusManager,
-  useQueryClient,
-  type QueryClient,
-} from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { readAgain } from '../services/cache/amend';
 import { leadKeys, refreshLeads } from '../services/cache/leadCache';
 import type { Api } from '../services/http/api';
 import { followChanges } from '../services/live';
 import { useApi } from './useApi';
+import { useIsForeground } from './useIsForeground';
 import { membershipsKey } from './useMemberships';
 import { useOnline } from './useOnline';
 import { refreshVehicles } from './useVehicles';
@@ -78,17 +75,15 @@ function keepCurrent(queryClient: QueryClient, api: Api) {
   });
 }
 
-/** Shows colleagues' changes and new leads while the app is in front. */
+/** Shows colleagues' changes and new leads while the app is in the foreground. */
 export function useLiveUpdates() {
   const api = useApi();
   const queryClient = useQueryClient();
   const online = useOnline();
-  const inFront = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isForeground = useIsForeground();
 
   useEffect(
-    () => (online && inFront ? keepCurrent(queryClient, api) : undefined),
-    [online, inFront, queryClient, api],
+    () => (online && isForeground ? keepCurrent(queryClient, api) : undefined),
+    [online, isForeground, queryClient, api],
   );
 }

@@ -1,20 +1,20 @@
 import { PERIODS, type Period } from '@lotlight/domain/dashboard';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { ChipRow } from '../components/ChipRow';
 import { DashboardBody } from '../components/dashboard/DashboardBody';
 import { DashboardSkeleton } from '../components/dashboard/DashboardSkeleton';
 import { FailedState } from '../components/FailedState';
 import { Notice } from '../components/Notice';
+import { PullToRefresh } from '../components/PullToRefresh';
 import { Screen } from '../components/Screen';
 import { dashboardText } from '../constants/text/dashboard';
-import { colors, space } from '../constants/theme';
+import { space } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useDashboard } from '../hooks/useDashboard';
 import { useFormat } from '../hooks/useFormat';
-import { useSinglePress } from '../hooks/useSinglePress';
 
 const PERIOD_OPTIONS = PERIODS.map(value => ({
   value,
@@ -26,7 +26,6 @@ export function DashboardScreen() {
   const { figures, salesPerDay, error, countedAt, refresh } =
     useDashboard(period);
   const format = useFormat();
-  const pull = useSinglePress(refresh);
   const paddingBottom = useBottomInset();
   const scroller = useRef<ScrollView>(null);
   useScrollToTop(scroller);
@@ -36,15 +35,7 @@ export function DashboardScreen() {
       <ScrollView
         ref={scroller}
         contentContainerStyle={[styles.page, { paddingBottom }]}
-        refreshControl={
-          <RefreshControl
-            refreshing={pull.running}
-            onRefresh={pull.handlePress}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.raised}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
       >
         <View style={styles.heading}>
           <View style={styles.titles}>

@@ -4,7 +4,7 @@ import { createFakeApi } from '../fakeApi';
 import { press } from './inventory';
 import { renderApp } from './renderApp';
 
-/** Starts the app on Leads, with one lead, Dana's, about a car that `colleague` added. */
+/** Starts the app on Leads, with one lead about a vehicle that `colleague` added. */
 export async function openLeads(
   fields = {},
   { role = 'sales', missingApps = [] } = {},
@@ -14,14 +14,21 @@ export async function openLeads(
   const { session } = fake.addMember(role, {
     dealership: colleague.dealership,
   });
-  const car = await colleague.addVehicle();
-  const lead = await colleague.addLead({ vehicleId: car.id, ...fields });
+  const vehicle = await colleague.addVehicle();
+  const lead = await colleague.addLead({ vehicleId: vehicle.id, ...fields });
   const device = createTestDevice({ missingApps });
-  const gate = { held: undefined };
-  const adapter = async config => {
-    await gate.held;
-    return fake.adapter(config);
-  };
+  const delays = [];
+
+  function adapter(config) {
+    const requestLine = `${config.method.toUpperCase()} ${config.url}`;
+    const delay = delays.find(
+      ({ matching, times }) => times > 0 && matching.test(requestLine),
+    );
+    if (delay) {
+      delay.times--;
+    }
+    return fake.adapter(config).finally(() => delay?.released);
+  }
 
   await renderApp({ adapter, session, device });
   await press(/^Leads/, 'tab');
@@ -29,22 +36,23 @@ export async function openLeads(
   return {
     fake,
     device,
-    logged: async () =>
+    getActivityTypes: async () =>
       (await colleague.get(`/leads/${lead.id}/activities`)).body.items.map(
         ({ type }) => type,
       ),
-    /** Leaves every request unanswered until the returned function is called. */
-    stall() {
+    /** Withholds the matching responses until the returned function is called. */
+    delayResponses({ matching = /./, times = Infinity } = {}) {
       let release;
-      gate.held = new Promise(resolve => (release = resolve));
+      const released = new Promise(resolve => (release = resolve));
+      delays.push({ matching, times, released });
       return release;
     },
   };
 }
 
 export async function openLead(fields?, member?) {
-  const opened = await openLeads(fields, member);
+  const app = await openLeads(fields, member);
   fireEvent.press(screen.getByTestId('lead-row'));
   await screen.findByText('Lead added');
-  return opened;
+  return app;
 }

@@ -56,6 +56,7 @@ export const links: Links = {
       openBrowserTab(url);
     }
     switches.openedLinks.push(url);
+    return true;
   },
   async openSettings() {
     announce('A phone would open the system settings');

@@ -72,6 +72,7 @@ export function LeadForm({ lead, vehicleId, onSave, onSaved }: LeadFormProps) {
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('buyerPhone')}
       />
       <FormField
@@ -82,6 +83,7 @@ export function LeadForm({ lead, vehicleId, onSave, onSaved }: LeadFormProps) {
         inputMode="tel"
         autoComplete="off"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('buyerEmail')}
       />
       <FormField

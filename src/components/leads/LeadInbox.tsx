@@ -1,4 +1,4 @@
-import type { LeadStatus } from '@lotlight/domain/lead';
+import { LEAD_STATUSES, type LeadStatus } from '@lotlight/domain/lead';
 import { LIMITS } from '@lotlight/domain/limits';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -21,7 +21,7 @@ export function LeadInbox(list: Omit<LeadListProps, 'selection'>) {
   const [onlyMine, setOnlyMine] = useState(false);
   const [onlyDue, setOnlyDue] = useState(false);
   const { user } = useMembership();
-  usePrefetchLeadTabs();
+  usePrefetchLeadTabs(LEAD_STATUSES);
 
   const q = search.trim();
   const mine = onlyMine ? user.id : undefined;
@@ -38,44 +38,48 @@ export function LeadInbox(list: Omit<LeadListProps, 'selection'>) {
     setOnlyDue(false);
   }
 
+  const filters = (
+    <View style={styles.filters}>
+      <StatusSegments
+        role="tab"
+        label={leadListText.tabs}
+        counts={counts}
+        value={status}
+        onChange={handleTab}
+      />
+      <View style={styles.chips}>
+        <Chip
+          role="checkbox"
+          icon={UserRound}
+          label={leadListText.mine}
+          selected={onlyMine}
+          onPress={() => setOnlyMine(!onlyMine)}
+        />
+        <Chip
+          role="checkbox"
+          icon={CalendarClock}
+          label={leadListText.due}
+          count={dueCount || undefined}
+          selected={onlyDue}
+          onPress={() => setOnlyDue(!onlyDue)}
+        />
+      </View>
+    </View>
+  );
+
   return (
     <>
-      <View style={styles.controls}>
-        <SearchPill
-          label={leadListText.search}
-          placeholder={leadListText.searchHint}
-          maxLength={LIMITS.searchLength}
-          value={search}
-          onChangeText={setSearch}
-          style={styles.search}
-        />
-        <StatusSegments
-          role="tab"
-          label={leadListText.tabs}
-          counts={counts}
-          value={status}
-          onChange={handleTab}
-        />
-        <View style={styles.filters}>
-          <Chip
-            role="checkbox"
-            icon={UserRound}
-            label={leadListText.mine}
-            selected={onlyMine}
-            onPress={() => setOnlyMine(!onlyMine)}
-          />
-          <Chip
-            role="checkbox"
-            icon={CalendarClock}
-            label={leadListText.due}
-            count={dueCount || undefined}
-            selected={onlyDue}
-            onPress={() => setOnlyDue(!onlyDue)}
-          />
-        </View>
-      </View>
+      <SearchPill
+        label={leadListText.search}
+        placeholder={leadListText.searchHint}
+        maxLength={LIMITS.searchLength}
+        value={search}
+        onChangeText={setSearch}
+        style={styles.search}
+      />
       <LeadList
         {...list}
+        header={filters}
         selection={{
           status,
           mine,
@@ -88,7 +92,7 @@ export function LeadInbox(list: Omit<LeadListProps, 'selection'>) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.xs, paddingHorizontal: space.gutter },
-  search: { marginBottom: space.xs + space.xxs },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  search: { marginHorizontal: space.gutter, marginBottom: space.sm },
+  filters: { gap: space.xs, marginBottom: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -1,28 +1,29 @@
 import type { LeadSummary } from '@lotlight/domain/lead';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { commonText } from '../../constants/text/common';
-import { colors, radii, sizes, space } from '../../constants/theme';
+import { radii, sizes, space } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLeadList } from '../../hooks/useLeads';
-import { useSinglePress } from '../../hooks/useSinglePress';
 import type { LeadSelection } from '../../types/leads';
 import { FailedState } from '../FailedState';
+import { PullToRefresh } from '../PullToRefresh';
 import { Skeleton } from '../Skeleton';
 import { LeadRow } from './LeadRow';
 import { NoLeads } from './NoLeads';
 
 export interface LeadListProps {
   selection: LeadSelection;
+  /** Scrolls with the rows, which leaves them space with large text or the keyboard. */
+  header?: ReactElement;
   openId?: string;
   onOpen: (leadId: string) => void;
 }
 
-export function LeadList({ selection, openId, onOpen }: LeadListProps) {
+export function LeadList({ selection, header, openId, onOpen }: LeadListProps) {
   const { query, rows } = useLeadList(selection);
-  const refresh = useSinglePress(query.refetch);
   const paddingBottom = useBottomInset();
   const list = useRef<FlashListRef<LeadSummary>>(null);
   const { status, q, mine, dueBy } = selection;
@@ -60,14 +61,9 @@ export function LeadList({ selection, openId, onOpen }: LeadListProps) {
       onEndReached={() =>
         query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })
       }
+      ListHeaderComponent={header}
       ListFooterComponent={renderEnd()}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.running}
-          onRefresh={refresh.handlePress}
-          tintColor={colors.accent}
-        />
-      }
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}

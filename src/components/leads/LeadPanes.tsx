@@ -3,9 +3,9 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { leadListText } from '../../constants/text/leads';
-import { confirmDiscard } from '../../hooks/useDiscardGuard';
+import { confirmDiscardIfDirty } from '../../hooks/useDiscardGuard';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { hasUnsavedEdits } from '../../stores/unsavedEdits';
+import { useHasLeads } from '../../hooks/useLeads';
 import { SplitView } from '../SplitView';
 import { StateMessage } from '../StateMessage';
 import { LeadDetail } from './LeadDetail';
@@ -19,6 +19,7 @@ export interface LeadPanesProps {
 export function LeadPanes({ renderList }: LeadPanesProps) {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
+  const hasLeads = useHasLeads();
   const [openId, setOpenId] = useState<string>();
 
   const handleOpen = useCallback(
@@ -26,11 +27,11 @@ export function LeadPanes({ renderList }: LeadPanesProps) {
       Keyboard.dismiss();
       if (!isTablet) {
         navigation.navigate('LeadDetail', { leadId });
-      } else if (!hasUnsavedEdits() || (await confirmDiscard())) {
+      } else if (leadId !== openId && (await confirmDiscardIfDirty())) {
         setOpenId(leadId);
       }
     },
-    [isTablet, navigation],
+    [isTablet, navigation, openId],
   );
 
   return (
@@ -43,11 +44,13 @@ export function LeadPanes({ renderList }: LeadPanesProps) {
         openId ? (
           <LeadDetail key={openId} leadId={openId} />
         ) : (
-          <StateMessage
-            icon={MessagesSquare}
-            tone="neutral"
-            {...leadListText.pick}
-          />
+          hasLeads && (
+            <StateMessage
+              icon={MessagesSquare}
+              tone="neutral"
+              {...leadListText.pick}
+            />
+          )
         )
       }
     />

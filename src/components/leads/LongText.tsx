@@ -2,34 +2,44 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { leadText } from '../../constants/text/leads';
 import { sizes, space } from '../../constants/theme';
+import { splitText } from '../../utils/splitText';
 import { AppText, type AppTextProps } from '../AppText';
 import { Touchable } from '../Touchable';
 
-const FOLDED_LINES = 6;
-const LONG_TEXT = 500;
+const COLLAPSED_LINE_COUNT = 6;
+const COLLAPSIBLE_LENGTH = 500;
 
-/** Folds a long message, so that what follows it stays within reach. */
-export function LongText({ text, ...look }: AppTextProps & { text: string }) {
-  const [unfolded, setUnfolded] = useState(false);
-  const isLong =
-    text.length > LONG_TEXT || text.split('\n').length > FOLDED_LINES;
+/** Collapses a long `text`, so that the controls below it stay close. */
+export function LongText({
+  text,
+  ...textProps
+}: AppTextProps & { text: string }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible =
+    text.length > COLLAPSIBLE_LENGTH ||
+    text.split('\n').length > COLLAPSED_LINE_COUNT;
   return (
     <>
-      <AppText
-        selectable={!isLong || unfolded}
-        numberOfLines={isLong && !unfolded ? FOLDED_LINES : undefined}
-        {...look}
-      >
-        {text}
-      </AppText>
-      {isLong && (
+      {isCollapsible && !isExpanded ? (
+        <AppText numberOfLines={COLLAPSED_LINE_COUNT} {...textProps}>
+          {text}
+        </AppText>
+      ) : (
+        // iOS draws each Text into one bitmap, and renders nothing if it is too tall.
+        splitText(text).map((chunk, index) => (
+          <AppText key={index} selectable {...textProps}>
+            {chunk.replace(/\n$/, '')}
+          </AppText>
+        ))
+      )}
+      {isCollapsible && (
         <Touchable
-          aria-expanded={unfolded}
-          onPress={() => setUnfolded(!unfolded)}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         >
           <AppText variant="label" color="accent">
-            {unfolded ? leadText.showLess : leadText.showAll}
+            {isExpanded ? leadText.showLess : leadText.showAll}
           </AppText>
         </Touchable>
       )}

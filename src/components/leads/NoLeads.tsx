@@ -3,13 +3,13 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { leadListText } from '../../constants/text/leads';
-import { useLeadCounts } from '../../hooks/useLeads';
+import { useHasLeads } from '../../hooks/useLeads';
 import type { LeadSelection } from '../../types/leads';
 import { StateMessage } from '../StateMessage';
 
 /** Says why a list is empty. */
 export function NoLeads({ q, dueBy, status, mine }: LeadSelection) {
-  const hasLeads = Object.values(useLeadCounts() ?? {}).some(Boolean);
+  const hasLeads = useHasLeads();
   if (q) {
     return (
       <StateMessage icon={SearchX} tone="neutral" {...leadListText.noMatch} />

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { press, type } from '../../../test/app/inventory';
-import { openLeads } from '../../../test/app/leads';
+import { openLead, openLeads } from '../../../test/app/leads';
 import { renderApp } from '../../../test/app/renderApp';
 import { createFakeApi } from '../../../test/fakeApi';
 
@@ -13,8 +14,10 @@ test('a row shows the buyer, car, message, time, status and wait', async () => {
 });
 
 test('search, the detail and a new status all show before the server answers', async () => {
-  const { stall, logged } = await openLeads({ buyerPhone: '(512) 555-0147' });
-  const release = stall();
+  const { delayResponses, getActivityTypes } = await openLeads({
+    buyerPhone: '(512) 555-0147',
+  });
+  const release = delayResponses();
 
   await type('Search leads', 'omar');
   expect(screen.queryByTestId('lead-row')).toBeNull();
@@ -32,7 +35,7 @@ test('search, the detail and a new status all show before the server answers', a
 
   await act(async () => release());
   await waitFor(async () =>
-    expect(await logged()).toEqual(['status', 'created']),
+    expect(await getActivityTypes()).toEqual(['status', 'created']),
   );
 });
 
@@ -49,4 +52,45 @@ test('someone who may not work leads has no tab and asks for none', async () => 
   expect(fake.requests.filter(({ line }) => line.includes('/leads'))).toEqual(
     [],
   );
+});
+
+test('the New tab is fetched before Leads is opened', async () => {
+  const fake = createFakeApi();
+  await renderApp({
+    adapter: fake.adapter,
+    session: fake.addMember('sales').session,
+  });
+  await waitFor(() =>
+    expect(fake.requests).toContainEqual(
+      expect.objectContaining({ line: 'GET /leads', query: { status: 'new' } }),
+    ),
+  );
+});
+
+describe('an unsaved note on a tablet', () => {
+  const phoneWindow = Dimensions.get('window');
+  const setWindowWidth = width =>
+    act(async () => Dimensions.set({ window: { ...phoneWindow, width } }));
+
+  beforeEach(async () => {
+    await setWindowWidth(1133);
+    await openLead();
+    await type('Note', 'Wants a van');
+  });
+
+  afterEach(() => setWindowWidth(phoneWindow.width));
+
+  test('survives a rotation to a single pane and back', async () => {
+    await setWindowWidth(744);
+    expect(screen.queryByLabelText('Note')).toBeNull();
+    await setWindowWidth(1133);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Wants a van');
+  });
+
+  test('must be discarded before signing out', async () => {
+    await press('Settings', 'tab');
+    fireEvent.press(await screen.findByText('Sign out'));
+    await press('Discard');
+    expect(await screen.findByText('Continue with Google')).toBeOnTheScreen();
+  });
 });

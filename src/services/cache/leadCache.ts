@@ -84,52 +84,95 @@ function replaceLead(queryClient: QueryClient, before: Lead, after: Lead) {
   }
 }
 
-/** Shows a write's expected outcome at once. Gives the way to take it back. */
-export function anticipate(
+/** Restores the cache to its state before an optimistic update. Idempotent. */
+export type Rollback = () => void;
+
+/** Caches `after` and `activities` before the server has confirmed them. */
+export function applyOptimisticUpdate(
   queryClient: QueryClient,
   before: Lead,
   after: Lead,
   activities: LeadActivity[],
-) {
-  const changeTimeline = (change: (known: LeadActivity[]) => LeadActivity[]) =>
+): Rollback {
+  const updateTimeline = (update: (cached: LeadActivity[]) => LeadActivity[]) =>
     queryClient.setQueryData<LeadActivity[]>(
       leadKeys.timeline(before.id),
-      known => known && change(known),
+      cached => cached && update(cached),
     );
+  let isRolledBack = false;
 
   replaceLead(queryClient, before, after);
-  changeTimeline(known => [...activities, ...known]);
+  updateTimeline(cached => [...activities, ...cached]);
   return () => {
-    replaceLead(queryClient, after, before);
-    changeTimeline(known =>
-      known.filter(({ id }) => !activities.some(added => added.id === id)),
-    );
+    if (!isRolledBack) {
+      isRolledBack = true;
+      replaceLead(queryClient, after, before);
+      updateTimeline(cached =>
+        cached.filter(({ id }) => !activities.some(added => added.id === id)),
+      );
+    }
   };
 }
 
-/** Catches up with changes to one lead or, without an id, to any. */
+const getPendingWrites = (queryClient: QueryClient, leadId: string) =>
+  queryClient
+    .getMutationCache()
+    .findAll({ mutationKey: leadKeys.detail(leadId), status: 'pending' });
+
+/**
+ * Rolls back every unconfirmed write to a lead, newest first. Each snapshot
+ * includes the earlier writes, so a later rollback would otherwise restore them.
+ */
+export function rollBackPendingWrites(
+  queryClient: QueryClient,
+  leadId: string,
+) {
+  for (const { state } of getPendingWrites(queryClient, leadId).reverse()) {
+    (state.context as Rollback | undefined)?.();
+  }
+}
+
+/** Caches a write's response, unless a later write to the same lead is pending. */
+export function storeSavedLead(queryClient: QueryClient, lead: Lead) {
+  // The write that produced `lead` is itself still pending during `onSuccess`.
+  if (getPendingWrites(queryClient, lead.id).length === 1) {
+    storeLead(queryClient, lead);
+  }
+}
+
+/** The most recent request per lead id, because responses can arrive out of order. */
+const latestRequests = new Map<string, Promise<Lead | null>>();
+
+/** Refetches the lead with `id`, or every lead query when `id` is omitted. */
 export async function refreshLeads(
   queryClient: QueryClient,
   api: Api,
   id?: string,
 ) {
-  const [lead] = id
-    ? await Promise.all([
-        getLead(api, id).catch(() => null),
-        readAgain(queryClient, leadKeys.allCounts),
-      ])
-    : [];
-  if (!lead) {
-    await readAgain(queryClient, leadKeys.all);
-    // A write under way is newer than this answer, and refreshes the lead itself.
-  } else if (
-    !queryClient.isMutating({ mutationKey: leadKeys.detail(lead.id) })
-  ) {
-    storeLead(queryClient, lead);
-    const queryKey = leadKeys.timeline(lead.id);
-    if (lead.erasedAt) {
-      queryClient.removeQueries({ queryKey, type: 'inactive' });
-    }
-    await readAgain(queryClient, queryKey);
+  if (!id) {
+    return readAgain(queryClient, leadKeys.all);
   }
+  const request = getLead(api, id).catch(() => null);
+  latestRequests.set(id, request);
+  const [lead] = await Promise.all([
+    request,
+    readAgain(queryClient, leadKeys.allCounts),
+  ]);
+  if (latestRequests.get(id) !== request) {
+    return;
+  }
+  latestRequests.delete(id);
+  if (!lead) {
+    return readAgain(queryClient, leadKeys.all);
+  }
+  // A pending write is newer than this response, and refreshes the lead when it settles.
+  if (getPendingWrites(queryClient, id).length > 0) {
+    return;
+  }
+  storeLead(queryClient, lead);
+  const queryKey = leadKeys.timeline(id);
+  if (lead.erasedAt) {
+    queryClient.removeQueries({ queryKey, type: 'inactive' });
+  }
+  await readAgain(queryClient, queryKey);
 }
