@@ -12,23 +12,33 @@ import { sizes, space } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useSessionKeeper } from '../hooks/useSessionKeeper';
 import { switchDealership } from '../navigation/switchDealership';
-import { useDealerships } from '../stores/dealerships';
+import { selectActiveMembership, useDealerships } from '../stores/dealerships';
 import type { ScreenProps } from '../types/navigation';
 
 export function SwitcherScreen({ navigation }: ScreenProps<'Switcher'>) {
-  const activeId = useDealerships(state => state.activeId);
+  const membership = useDealerships(selectActiveMembership);
   const { signOut } = useSessionKeeper();
   const marginTop = useSafeAreaInsets().top + space.xs;
   const paddingBottom = useBottomInset();
-  const handleChoose = (id: string) =>
-    id === activeId ? navigation.goBack() : switchDealership(id);
+
+  function handleChoose(dealershipId: string) {
+    if (dealershipId === membership?.dealership.id) {
+      const screen = membership.permissions.viewDashboard
+        ? 'Dashboard'
+        : 'Inventory';
+      navigation.popTo('Tabs', { screen });
+    } else {
+      void switchDealership(dealershipId);
+    }
+  }
+
   return (
     <ScrollView
       style={{ marginTop }}
       contentContainerStyle={[styles.column, { paddingBottom }]}
     >
       <View style={styles.bar}>
-        {activeId ? (
+        {membership ? (
           <IconButton
             variant="raised"
             icon={ArrowLeft}
@@ -42,7 +52,7 @@ export function SwitcherScreen({ navigation }: ScreenProps<'Switcher'>) {
       <View style={styles.content}>
         <MembershipList onChoose={handleChoose} />
       </View>
-      {!activeId && (
+      {!membership && (
         <Button
           variant="secondary"
           icon={LogOut}

@@ -16,12 +16,12 @@ export interface EntryLayoutProps {
 
 /** The frame of the screens that come before a session. */
 export function EntryLayout({ title, detail, children }: EntryLayoutProps) {
-  const paddingTop = useSafeAreaInsets().top + space.section;
+  const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   return (
-    <>
+    <View style={[styles.screen, { paddingTop: top }]}>
       <LampLight />
-      <FormScroll style={[styles.page, { paddingTop, paddingBottom }]}>
+      <FormScroll style={[styles.page, { paddingBottom }]}>
         <View style={styles.column}>
           <Wordmark />
           <View style={styles.heading}>
@@ -31,15 +31,17 @@ export function EntryLayout({ title, detail, children }: EntryLayoutProps) {
           {children}
         </View>
       </FormScroll>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   page: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingTop: space.section,
     paddingHorizontal: space.section,
   },
   column: { width: '100%', maxWidth: sizes.dialogWidth, gap: space.lg },

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, setNetwork } from '../../../test/app/renderApp';
 import { createFakeApi } from '../../../test/fakeApi';
@@ -104,6 +105,44 @@ test('a link to a stranger’s lead is refused without asking for it', async () 
   expect(
     fake.requests.filter(({ line }) => /^GET \/leads\/.{36}/.test(line)),
   ).toEqual([]);
+});
+
+test('a lead’s link opens at a dealership that was granted after the last fetch', async () => {
+  const harbor = fake.addMember('owner');
+  const { device } = await openAs(harbor);
+  await screen.findByLabelText('New leads: 0');
+  const link = await linkToLead(fake.addMember('sales', { user: harbor.user }));
+
+  act(() => device.receiveLink(link));
+
+  expect(
+    await screen.findByRole('heading', { name: 'Dana Whitlock' }),
+  ).toBeOnTheScreen();
+});
+
+test('choosing the active dealership in the switcher opens its dashboard', async () => {
+  await openAs(fake.addMember('sales'));
+  await press('tab', 'Settings');
+  await press('button', 'Harbor Motors, switch dealership');
+  await press('button', /Current/);
+  expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeSelected();
+});
+
+test('losing viewDashboard deletes the persisted figures', async () => {
+  const sales = fake.addMember('sales');
+  const getPersistedQueries = () => AsyncStorage.getItem('queries');
+  await openAs(sales);
+  await waitFor(async () =>
+    expect(await getPersistedQueries()).toContain('soldValueCents'),
+  );
+
+  sales.membership.permissions.viewDashboard = false;
+  await setNetwork(false);
+  await setNetwork(true);
+
+  await waitFor(async () =>
+    expect(await getPersistedQueries()).not.toContain('soldValueCents'),
+  );
 });
 
 test('a dashboard that failed to load can be tried again', async () => {
