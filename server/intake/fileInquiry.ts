@@ -1,9 +1,14 @@
 import { sql } from 'kysely';
 import { toStorable } from '@lotlight/domain/fields';
 import { isOpen } from '@lotlight/domain/lead';
-import { isSameBuyer, UNNAMED_BUYER } from '@lotlight/domain/leadBuyer';
+import {
+  isSameBuyer,
+  phoneKey,
+  UNNAMED_BUYER,
+  type Buyer,
+} from '@lotlight/domain/leadBuyer';
 import { LIMITS } from '@lotlight/domain/limits';
-import { isValidVin } from '@lotlight/domain/vin';
+import { findVin, isValidVin } from '@lotlight/domain/vin';
 import { queueAlerts } from '../alerts/jobs';
 import type { Db } from '../db/connect';
 import {
@@ -61,15 +66,44 @@ async function leadFieldsOf(trx: Db, dealershipId: string, inquiry: Inquiry) {
 }
 type LeadFields = Awaited<ReturnType<typeof leadFieldsOf>>;
 
+function isSameVehicle(lead: LeadRow, fields: LeadFields) {
+  if (lead.vehicleId && fields.vehicleId) {
+    return lead.vehicleId === fields.vehicleId;
+  }
+  if (!lead.wantedVehicle || !fields.wantedVehicle) {
+    return !lead.vehicleId && lead.wantedVehicle === fields.wantedVehicle;
+  }
+  // Listing sites title the same vehicle differently, so its VIN takes precedence.
+  const getVehicleKey = (title: string) =>
+    findVin(title) ?? title.toLowerCase();
+  return (
+    getVehicleKey(lead.wantedVehicle) === getVehicleKey(fields.wantedVehicle)
+  );
+}
+
+/** Values that senders put in a required field. Unrelated buyers share them. */
+const PLACEHOLDER_EMAIL =
+  /^(no[._-]?(e?mail|reply)|do[._-]?not[._-]?reply|not[._-]?provided|none|unknown|na)@/;
+const PLACEHOLDER_PHONE_KEY = /^(\d)\1+$/;
+
+function omitPlaceholders({ buyerName, buyerPhone, buyerEmail }: Buyer): Buyer {
+  return {
+    buyerName,
+    buyerPhone: PLACEHOLDER_PHONE_KEY.test(phoneKey(buyerPhone ?? ''))
+      ? null
+      : buyerPhone,
+    buyerEmail: PLACEHOLDER_EMAIL.test(buyerEmail ?? '') ? null : buyerEmail,
+  };
+}
+
 async function findOpenLead(trx: Db, fields: LeadFields) {
-  const isSameCar = (lead: LeadRow) =>
-    lead.vehicleId && fields.vehicleId
-      ? lead.vehicleId === fields.vehicleId
-      : lead.wantedVehicle === fields.wantedVehicle &&
-        (lead.wantedVehicle !== null || lead.vehicleId === null);
-  const leads = await lockLeadsSharingContact(trx, fields.dealershipId, fields);
+  const buyer = omitPlaceholders(fields);
+  const leads = await lockLeadsSharingContact(trx, fields.dealershipId, buyer);
   return leads.find(
-    lead => isOpen(lead.status) && isSameCar(lead) && isSameBuyer(lead, fields),
+    lead =>
+      isOpen(lead.status) &&
+      isSameVehicle(lead, fields) &&
+      isSameBuyer(omitPlaceholders(lead), buyer),
   );
 }
 

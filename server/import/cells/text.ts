@@ -1,6 +1,6 @@
 import { stripVTControlCharacters } from 'node:util';
 import { toStorable } from '@lotlight/domain/fields';
-import { htmlText } from '../../intake/reader/htmlText';
+import { htmlToText } from '../../intake/reader/htmlToText';
 
 /** How databases and spreadsheets write "nothing here". */
 const NOTHING =
@@ -30,7 +30,7 @@ export function cleanCell(cell: string): string {
 }
 
 const withoutMarkup = (text: string) =>
-  MARKUP.test(text) ? toStorable(htmlText(text)) : text;
+  MARKUP.test(text) ? toStorable(htmlToText(text)) : text;
 
 export const oneLine = (text: string) =>
   withoutMarkup(text).replace(/\s+/g, ' ').trim();

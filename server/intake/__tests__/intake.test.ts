@@ -131,6 +131,27 @@ describe('a second message', () => {
     );
   });
 
+  test.each([
+    { email: 'noemail@wheels.example', phones: '' },
+    { email: '', phones: '<phone>999-999-9999</phone>' },
+  ])(
+    'is its own lead when it shares only the placeholder in %j',
+    async contact => {
+      const guest = { ...contact, name: '<name>Guest</name>' };
+      const xml = adfOf(
+        prospect(guest),
+        prospect({ ...guest, comments: 'Price?' }),
+      );
+      expect(await intake.send(xml)).toHaveLength(2);
+    },
+  );
+
+  test('joins the lead with the same VIN under another title', async () => {
+    const vehicle = `<model>Durango GT</model><vin>${VIN}</vin>`;
+    const xml = adfOf(prospect(), prospect({ vehicle }));
+    expect(await intake.send(xml)).toHaveLength(1);
+  });
+
   test('is its own lead when only its sender is the same', async () => {
     const relayed = async text =>
       intake.send(

@@ -4,9 +4,9 @@ import {
   type Prospect,
   type Section,
 } from './adfMarkup';
-import { htmlText, looksLikeHtml } from './htmlText';
+import { htmlToText, looksLikeHtml } from './htmlToText';
 import {
-  asPhone,
+  parsePhone,
   asVin,
   emailIn,
   joined,
@@ -30,40 +30,84 @@ const attribute = (element: Field | Section, name: string) =>
 const isPreferred = (field: Field) =>
   /^(1|true|yes)$/.test(attribute(field, 'preferredcontact'));
 
-const isBuyersOwn = (vehicle: Section) =>
-  /trade|sell/.test(attribute(vehicle, 'interest'));
+const isTradeIn = (vehicle: Section) =>
+  /trade|sell/.test(
+    attribute(vehicle, 'interest') + attribute(vehicle, 'status'),
+  );
 
-function nameOf(customer: Section | undefined) {
-  const part = (pattern: RegExp) =>
-    filled(customer, 'name').find(name => pattern.test(attribute(name, 'part')))
-      ?.text;
-  const whole = part(/^full/);
-  const unmarked = part(/^$/);
-  const first = part(/^(first|given)/) ?? valueOf(customer, 'firstname');
-  const last = part(/^(last|sur|family)/) ?? valueOf(customer, 'lastname');
-  return oneLine(whole) ?? joined([first ?? unmarked, part(/^middle/), last]);
+/** Web forms escape punctuation before the ADF writer escapes it again. */
+const decodePunctuation = (text: string) =>
+  text.replace(/&(amp|apos|quot|nbsp|#0?39|#x27);/g, entity =>
+    htmlToText(entity),
+  );
+
+/** Removes a co-buyer's <contact>, so that two people's details are not mixed. */
+function selectPrimaryContact(customer: Section): Section {
+  const namedContacts = new Set(
+    filled(customer, 'name').flatMap(name => name.contact ?? []),
+  );
+  const [firstContact] = namedContacts;
+  const primaryContact =
+    [...namedContacts].find(contact => contact.primarycontact === '1') ??
+    firstContact;
+  const fields = customer.fields.filter(
+    ({ contact }) =>
+      !contact || contact === primaryContact || !namedContacts.has(contact),
+  );
+  return { ...customer, fields };
 }
 
-function phoneOf(customer: Section | undefined) {
-  const phones = filled(customer, 'phone').filter(
-    phone => asPhone(phone.text) && !/fax|pager/.test(attribute(phone, 'type')),
-  );
-  const mobile = phones.find(phone =>
-    /cell|mobile/.test(attribute(phone, 'type')),
-  );
-  return asPhone((phones.find(isPreferred) ?? mobile ?? phones[0])?.text);
+function readName(customer: Section) {
+  const names = filled(customer, 'name');
+  const findPart = (pattern: RegExp, ...tags: string[]) =>
+    oneLine(
+      names.find(name =>
+        pattern.test(attribute(name, 'part') || attribute(name, 'type')),
+      )?.text,
+    ) ?? valueOf(customer, ...tags);
+  const full = findPart(/^full/, 'fullname');
+  const last = findPart(/^(last|sur|family)/, 'lastname', 'last');
+  const middle = findPart(/^middle/);
+  const first = findPart(/^(first|given)/, 'firstname', 'first');
+  if (full || first) {
+    return full ?? joined([first, middle, last]);
+  }
+  const unmarked = joined([
+    ...new Set(
+      names.filter(name => !attribute(name, 'part')).map(name => name.text),
+    ),
+  ]);
+  return last && unmarked?.endsWith(last)
+    ? unmarked
+    : joined([unmarked, middle, last]);
 }
 
-function emailOf(customer: Section | undefined) {
+const getPhoneType = (phone: Field) =>
+  `${phone.tag} ${attribute(phone, 'type')}`;
+
+function readPhone(customer: Section) {
+  const phones = customer.fields.filter(
+    field =>
+      field.tag.includes('phone') &&
+      parsePhone(field.text) &&
+      !/fax|pager/.test(getPhoneType(field)),
+  );
+  const mobile = phones.find(phone => /cell|mobile/.test(getPhoneType(phone)));
+  return parsePhone((phones.find(isPreferred) ?? mobile ?? phones[0])?.text);
+}
+
+function readEmail(customer: Section | undefined) {
   const emails = filled(customer, 'email').filter(({ text }) => emailIn(text));
   return emailIn((emails.find(isPreferred) ?? emails[0])?.text);
 }
 
-function commentsOf(section: Section | undefined) {
+function readComments(section: Section | undefined) {
   const text = filled(section, 'comments', 'comment')
     .map(field => field.text)
     .join('\n');
-  return paragraphs(looksLikeHtml(text) ? htmlText(text) : text);
+  return paragraphs(
+    looksLikeHtml(text) ? htmlToText(text) : decodePunctuation(text),
+  );
 }
 
 const titleOf = (vehicle: Section | undefined) =>
@@ -76,8 +120,8 @@ function describeTradeIn(vehicle: Section) {
   return joined([titleOf(vehicle), distance, valueOf(vehicle, 'vin')], ', ');
 }
 
-function sourceOf(prospect: Prospect, provider: Section | undefined) {
-  const name = filled(provider, 'name').find(field => !field.inContact);
+function readSource(prospect: Prospect, provider: Section | undefined) {
+  const name = filled(provider, 'name').find(field => !field.contact);
   const id = prospect.fields.find(
     field => field.tag === 'id' && oneLine(field.attributes.source),
   );
@@ -89,19 +133,27 @@ function readProspect(prospect: Prospect): Inquiry {
     prospect.sections.filter(section => section.tag === tag);
   const [customer = prospect] = sections('customer');
   const vehicles = sections('vehicle');
-  const wanted = vehicles.find(vehicle => !isBuyersOwn(vehicle));
+  const requestedVehicle = vehicles.find(
+    vehicle =>
+      !isTradeIn(vehicle) && vehicle.fields.some(field => oneLine(field.text)),
+  );
+  const buyer = selectPrimaryContact(customer);
+  const buyerName = readName(buyer);
 
   return {
-    buyerName: nameOf(customer),
-    buyerPhone: phoneOf(customer),
-    buyerEmail: emailOf(customer),
+    buyerName: buyerName && decodePunctuation(buyerName),
+    buyerPhone: readPhone(buyer),
+    buyerEmail: readEmail(buyer),
     buyerInferred: false,
-    message: commentsOf(customer) ?? commentsOf(prospect) ?? commentsOf(wanted),
-    source: sourceOf(prospect, sections('provider')[0]),
-    wanted: titleOf(wanted),
-    vin: asVin(valueOf(wanted, 'vin')),
-    stock: valueOf(wanted, 'stock', 'stocknumber'),
-    tradeIn: joined(vehicles.filter(isBuyersOwn).map(describeTradeIn), '; '),
+    message:
+      readComments(customer) ??
+      readComments(prospect) ??
+      readComments(requestedVehicle),
+    source: readSource(prospect, sections('provider')[0]),
+    wanted: titleOf(requestedVehicle),
+    vin: asVin(valueOf(requestedVehicle, 'vin')),
+    stock: valueOf(requestedVehicle, 'stock', 'stocknumber'),
+    tradeIn: joined(vehicles.filter(isTradeIn).map(describeTradeIn), '; '),
     reference: joined(
       filled(prospect, 'id', 'requestdate').map(field => field.text),
     ),

@@ -1,5 +1,5 @@
 import { Parser } from 'htmlparser2';
-import { startsLine } from './htmlText';
+import { startsLine } from './htmlToText';
 
 type Attributes = Partial<Record<string, string>>;
 
@@ -7,7 +7,8 @@ export interface Field {
   tag: string;
   attributes: Attributes;
   text: string;
-  inContact: boolean;
+  /** The attributes of the enclosing <contact>. Its fields share this object. */
+  contact: Attributes | undefined;
 }
 
 /** A prospect's vehicle, customer, vendor or provider, or the prospect itself. */
@@ -23,7 +24,7 @@ export interface Prospect extends Section {
 
 const SECTION = /^(vehicle|customer|vendor|provider)$/;
 const FIELD =
-  /^(id|requestdate|year|make|model|trim|vin|stock(number)?|odometer|(first|last)?name|email|phone|comments?)$/;
+  /^(id|requestdate|year|make|model|trim|vin|stock(number)?|odometer|(first|last|full)?name|first|last|email(address)?|(home|work|day|evening|cell|mobile|tele)?phone(number)?|comments?)$/;
 // CDATA, a comment, a tag or declaration, or else a lone "<".
 const MARKUP =
   /<!\[CDATA\[[^]*?(?:\]\]>|$)|<!--[^]*?(?:-->|$)|<[/?!]?[a-z][\w:.-]*(?:[\s/?][^<>]*)?>|</gi;
@@ -40,6 +41,28 @@ function mend(markup: string): string {
   return pieces.join(pieces.length % 2 === 1 ? '"' : '');
 }
 
+const COMMENTS_TAG = /(<\/?(?:\w+:)?comments?>)/i;
+const HTML_OR_CDATA =
+  /^<(!|\/?(a|b|i|u|p|br|hr|em|strong|font|span|div|pre|img|[ou]l|li|h[1-6]|html|body|table|tbody|t[rdh])[\s/>])/i;
+
+/** Escapes tags that a buyer typed, such as "<this car>", in closed <comments>. */
+function escapeComments(xml: string): string {
+  const parts = xml.split(COMMENTS_TAG);
+  // Tags have odd indexes, and the text between two tags an even index.
+  for (let index = 2; index < parts.length - 1; index += 2) {
+    const [previousTag = '', text = '', nextTag = ''] = parts.slice(
+      index - 1,
+      index + 2,
+    );
+    if (!previousTag.startsWith('</') && nextTag.startsWith('</')) {
+      parts[index] = text.replace(MARKUP, markup =>
+        HTML_OR_CDATA.test(markup) ? markup : markup.replace('<', '&lt;'),
+      );
+    }
+  }
+  return parts.join('');
+}
+
 const plainTag = (name: string) => name.replace(/^[^:]*:|[_-]/g, '');
 
 /**
@@ -52,6 +75,8 @@ export function parseProspects(xml: string): Prospect[] {
   let section: Section | undefined;
   let field: Field | undefined;
   let group: string | undefined;
+  let groupAttributes: Attributes | undefined;
+  let isInTradeIn = false;
 
   function openProspect(attributes: Attributes) {
     const prospect: Prospect = {
@@ -75,16 +100,30 @@ export function parseProspects(xml: string): Prospect[] {
       onopentag(name, attributes) {
         const tag = plainTag(name);
         if (tag === 'prospect') {
+          isInTradeIn = false;
           enter(openProspect(attributes));
+        } else if (tag === 'tradein') {
+          isInTradeIn = true;
         } else if (SECTION.test(tag)) {
-          const next = { tag, attributes, fields: [] };
+          const defaults = isInTradeIn ? { interest: 'trade-in' } : {};
+          const next = {
+            tag,
+            attributes: { ...defaults, ...attributes },
+            fields: [],
+          };
           (prospects.at(-1) ?? openProspect({})).sections.push(next);
           enter(next);
         } else if (tag === 'contact' || tag === 'option') {
           group = tag;
+          groupAttributes = attributes;
           field = undefined;
         } else if (FIELD.test(tag) && group !== 'option') {
-          field = { tag, attributes, text: '', inContact: group === 'contact' };
+          field = {
+            tag,
+            attributes,
+            text: '',
+            contact: group === 'contact' ? groupAttributes : undefined,
+          };
           section?.fields.push(field);
         } else if (field && startsLine(tag)) {
           field.text += '\n';
@@ -101,6 +140,8 @@ export function parseProspects(xml: string): Prospect[] {
         const tag = plainTag(name);
         if (tag === section?.tag) {
           enter(prospects.at(-1));
+        } else if (tag === 'tradein') {
+          isInTradeIn = false;
         } else if (tag === group) {
           group = undefined;
         } else if (tag === field?.tag) {
@@ -113,7 +154,7 @@ export function parseProspects(xml: string): Prospect[] {
       recognizeSelfClosing: true,
       openImpliesClose: false,
     },
-  ).end(xml.replace(MARKUP, mend));
+  ).end(escapeComments(xml).replace(MARKUP, mend));
 
   return prospects;
 }

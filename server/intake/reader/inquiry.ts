@@ -56,9 +56,9 @@ export function emailIn(text: Written): string | null {
   );
 }
 
-/** The number as written, if it has enough digits to be one. */
-export function asPhone(text: Written): string | null {
-  const phone = oneLine(text?.replace(/<tel:[^<>]*>/gi, ''));
+/** The number as written, without the link that mail clients append to it. */
+export function parsePhone(text: Written): string | null {
+  const phone = oneLine(text?.replace(/<(tel:|[+(\d])[^<>]*>/gi, ''));
   return phone && isPhone(phone) ? phone : null;
 }
 

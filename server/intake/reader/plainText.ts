@@ -1,100 +1,148 @@
 import { findVin } from '@lotlight/domain/vin';
 import { findPhoneNumbersInText } from 'libphonenumber-js';
 import {
-  asPhone,
   asVin,
   emailIn,
   joined,
   oneLine,
   paragraphs,
+  parsePhone,
   type Inquiry,
 } from './inquiry';
-import { readLines, type Topic } from './labelledLines';
-import { unquoted } from './unwrap';
-
-/** What an e-mail's headers add to its text. */
-export interface Envelope {
-  subject?: string;
-  senderName?: string;
-  senderAddress?: string;
-  messageId?: string;
-}
+import { readLines, type Line, type Topic } from './labelledLines';
+import { findAuthor, selectAuthorText, type Envelope } from './mailAuthor';
+import { stripQuoteMarkers } from './unwrap';
 
 const LEAD_FROM =
   /\b(?:lead|submission|notification)\s(?:from|via)\s([\p{L}\d][\p{L}\d.&-]{0,40}[\p{L}\d])/iu;
-const FORWARD_MARK = /^(-{2,20} ?|begin )forwarded message/im;
-const PHONE_CUE = /\b(?:call|caller|text|phone|cell|reach)\b[^,;\n]{0,80}/gi;
+const PHONE_CUE =
+  /\b(?:call|caller|text|phone|cell|reach|my number)\b[^,;\n]{0,80}/gi;
 const STOCK_IN_PROSE =
   /\bstock ?(?:#|no\.?|number) ?([A-Z-]{0,6}\d[\w-]{0,20})/i;
-const NOT_A_PERSON =
-  /reply|^(leads?|notifications?|alerts?|mailer-daemon|postmaster|info|sales|support|forms?)@/i;
+const BUYER_TOPIC = /^(name|firstName|lastName|email|mobile|phone)$/;
 
-function phoneInProse(text: string) {
+function findPhoneInProse(text: string) {
   const cue = text.match(PHONE_CUE)?.slice(0, 5).join('\n') ?? '';
-  const [found] = findPhoneNumbersInText(cue, 'US');
-  return found ? cue.slice(found.startsAt, found.endsAt) : null;
+  const [match] = findPhoneNumbersInText(cue, 'US');
+  return match ? cue.slice(match.startsAt, match.endsAt) : null;
 }
 
-/** A person writing in their own words; a robot or a forwarder is no buyer. */
-function writerOf({ subject = '', senderName, senderAddress }: Envelope) {
-  const email = emailIn(senderAddress);
-  return email && !NOT_A_PERSON.test(email) && !/^fwd?:/i.test(subject)
-    ? { name: oneLine(senderName), email }
-    : undefined;
+/** In a call notice, "From:" is followed by a number instead of an address. */
+const parseCallerNumber = (value: string | null | undefined) =>
+  /\p{L}/u.test(value ?? '') ? null : parsePhone(value);
+
+const getValues = (lines: Line[], topic: Topic) =>
+  lines.flatMap(line => (line.topic === topic ? (line.value ?? []) : []));
+
+const getFirstValue = (lines: Line[], topic: Topic, parse = oneLine) =>
+  getValues(lines, topic).map(parse).find(Boolean) ?? null;
+
+const joinFirstValues = (lines: Line[], topics: Topic[]) =>
+  joined(topics.map(topic => getFirstValue(lines, topic)));
+
+const readBuyer = (lines: Line[]) => ({
+  buyerName:
+    getFirstValue(lines, 'name') ??
+    joinFirstValues(lines, ['firstName', 'lastName']),
+  buyerPhone:
+    getFirstValue(lines, 'mobile', parsePhone) ??
+    getFirstValue(lines, 'phone', parsePhone),
+  buyerEmail: getFirstValue(lines, 'email', emailIn),
+});
+
+function hasNameAndContact(lines: Line[]) {
+  const { buyerName, buyerPhone, buyerEmail } = readBuyer(lines);
+  return Boolean(buyerName && (buyerPhone || buyerEmail));
 }
 
-/** Reads "Label: value" text. Any other text becomes the inquiry's message. */
-export function readPlainText(body: string, envelope: Envelope = {}): Inquiry {
-  const text = unquoted(body).replace(/<!\[CDATA\[|\]\]>/g, '');
-  // What stands above a forwarded message is the forwarder's note and signature.
-  const lines = readLines(text.slice(Math.max(0, text.search(FORWARD_MARK))));
-  const all = (topic: Topic) =>
-    lines.flatMap(line => (line.topic === topic ? (line.value ?? []) : []));
-  const first = (topic: Topic, read = oneLine) =>
-    all(topic).map(read).find(Boolean) ?? null;
-  const whole = [envelope.subject, text].join('\n\n');
-
-  const stated = {
-    buyerName: first('name') ?? joined([first('firstName'), first('lastName')]),
-    buyerPhone: first('mobile', asPhone) ?? first('phone', asPhone),
-    buyerEmail: first('email', emailIn),
-  };
-  const details = {
-    source: first('source') ?? oneLine(LEAD_FROM.exec(whole)?.[1]),
-    wanted:
-      first('vehicle') ??
-      joined([first('year'), first('make'), first('model'), first('trim')]),
-    vin: first('vin', asVin),
-    stock: first('stock')?.replace(/^# ?/, '') ?? null,
-    tradeIn: joined(all('tradeIn').filter(value => !/^no$/i.test(value))),
-    reference: envelope.messageId ?? null,
-  };
-
-  if (stated.buyerPhone || stated.buyerEmail) {
-    const unread = lines.filter(line => !line.topic).map(line => line.text);
-    const written = paragraphs(all('message').join('\n'));
-    return {
-      ...stated,
-      ...details,
-      buyerInferred: false,
-      source: details.source ?? oneLine(envelope.senderName),
-      message:
-        written?.replace(/^Message\s+(?=\p{Lu})/u, '') ??
-        paragraphs(unread.join('\n')),
-    };
+/** Splits a digest of several leads where its first buyer label repeats. */
+function splitRecords(lines: Line[]): Line[][] {
+  const firstLine = lines.find(line => BUYER_TOPIC.test(line.topic ?? ''));
+  const records: Line[][] = [[]];
+  for (const line of lines) {
+    if (firstLine && line !== firstLine && line.topic === firstLine.topic) {
+      records.push([]);
+    }
+    records.at(-1)?.push(line);
   }
+  return records.every(hasNameAndContact) ? records : [lines];
+}
 
-  const writer = writerOf(envelope);
-  const sender = joined([envelope.senderName || envelope.senderAddress]);
+/** `context` is searched for a VIN or stock number that has no label. */
+function readVehicles(lines: Line[], context = '') {
+  const title =
+    getFirstValue(lines, 'vehicle') ??
+    joinFirstValues(lines, ['year', 'make', 'model', 'trim']);
+  const prose = `${title ?? ''}\n${context}`;
+  const stock = getFirstValue(lines, 'stock')?.replace(/^# ?/, '');
   return {
-    ...details,
-    buyerName: stated.buyerName ?? writer?.name ?? null,
-    buyerPhone: phoneInProse(text),
-    buyerEmail: writer?.email ?? null,
-    buyerInferred: true,
-    message: paragraphs(whole),
-    source: details.source ?? (writer ? null : sender),
-    vin: details.vin ?? findVin(whole),
-    stock: details.stock ?? STOCK_IN_PROSE.exec(whole)?.[1] ?? null,
+    wanted: title,
+    vin: getFirstValue(lines, 'vin', asVin) ?? findVin(prose),
+    stock: stock ?? STOCK_IN_PROSE.exec(prose)?.[1] ?? null,
+    tradeIn: joined(
+      getValues(lines, 'tradeIn').filter(value => !/^\s*no$/i.test(value)),
+    ),
   };
+}
+
+/** The buyer's message or, without one, the lines that have no known label. */
+function readComments(lines: Line[]) {
+  const comments =
+    paragraphs(getValues(lines, 'message').join('\n')) ??
+    paragraphs(getValues(lines, 'description').join('\n'));
+  const otherLines = lines.filter(line => !line.topic).map(line => line.text);
+  // AutoTrader.ca starts the value with a second label, without a colon.
+  return (
+    comments?.replace(/^Message\s+(?=\p{Lu})/u, '') ??
+    paragraphs(otherLines.join('\n'))
+  );
+}
+
+const stripWrappers = (text: string) =>
+  stripQuoteMarkers(text).replace(/<!\[CDATA\[|\]\]>/g, '');
+
+/** Reads "Label: value" text. Any other text becomes one inquiry's message. */
+export function readPlainText(
+  body: string,
+  envelope: Envelope = {},
+): Inquiry[] {
+  const authorText = stripWrappers(selectAuthorText(body, envelope));
+  const fullText = [envelope.subject, stripWrappers(body)].join('\n\n');
+  const sourceInProse = oneLine(LEAD_FROM.exec(fullText)?.[1]);
+  const reference = envelope.messageId ?? null;
+
+  return splitRecords(readLines(authorText)).map(lines => {
+    const buyer = readBuyer(lines);
+    const source = getFirstValue(lines, 'source') ?? sourceInProse;
+    const author = findAuthor(envelope, getValues(lines, 'from'));
+    // A person's own e-mail can have labels too, in its signature.
+    const isPersonalMail =
+      author && !buyer.buyerName && getValues(lines, 'message').length === 0;
+
+    if ((buyer.buyerPhone || buyer.buyerEmail) && !isPersonalMail) {
+      return {
+        ...buyer,
+        ...readVehicles(lines, envelope.subject),
+        buyerInferred: false,
+        message: readComments(lines),
+        source: source ?? oneLine(envelope.senderName),
+        reference,
+      };
+    }
+
+    const sender = oneLine(envelope.senderName || envelope.senderAddress);
+    return {
+      buyerName: buyer.buyerName ?? author?.name ?? null,
+      buyerPhone:
+        buyer.buyerPhone ??
+        findPhoneInProse(authorText) ??
+        getFirstValue(lines, 'from', parseCallerNumber),
+      buyerEmail: buyer.buyerEmail ?? author?.email ?? null,
+      ...readVehicles(lines, fullText),
+      buyerInferred: true,
+      message: paragraphs(fullText),
+      source: source ?? (author ? null : sender),
+      reference,
+    };
+  });
 }

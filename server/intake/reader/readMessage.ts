@@ -4,10 +4,10 @@ import { toStorable } from '@lotlight/domain/fields';
 import { LIMITS } from '@lotlight/domain/limits';
 import { simpleParser, type Attachment } from 'mailparser';
 import { readAdf } from './adf';
-import { htmlText, looksLikeHtml } from './htmlText';
+import { htmlToText, looksLikeHtml } from './htmlToText';
 import { paragraphs, type Inquiry } from './inquiry';
 import { readPlainText } from './plainText';
-import { adfWithin } from './unwrap';
+import { extractAdf } from './unwrap';
 
 const MAIL_HEADER = /^(mime-version|message-id|received|return-path):/im;
 
@@ -23,8 +23,8 @@ const namesBuyer = ({ buyerName, buyerPhone, buyerEmail }: Inquiry) =>
   Boolean(buyerName ?? buyerPhone ?? buyerEmail);
 
 /** A prospect whose buyer cannot be made out keeps the document as its message. */
-function adfInquiries(text: string): Inquiry[] {
-  const xml = adfWithin(text);
+function readAdfInquiries(text: string): Inquiry[] {
+  const xml = extractAdf(text);
   const inquiries = xml ? readAdf(xml) : [];
   if (inquiries.every(namesBuyer)) {
     return inquiries;
@@ -34,9 +34,9 @@ function adfInquiries(text: string): Inquiry[] {
 }
 
 function readText(text: string): Inquiry[] {
-  const inquiries = adfInquiries(text);
-  const visible = (looksLikeHtml(text) && htmlText(text).trim()) || text;
-  return inquiries.length > 0 ? inquiries : [readPlainText(visible)];
+  const inquiries = readAdfInquiries(text);
+  const visible = (looksLikeHtml(text) && htmlToText(text).trim()) || text;
+  return inquiries.length > 0 ? inquiries : readPlainText(visible);
 }
 
 const isMail = (part: Attachment) => part.contentType === 'message/rfc822';
@@ -44,6 +44,8 @@ const isMail = (part: Attachment) => part.contentType === 'message/rfc822';
 const isText = (part: Attachment) =>
   /^text\/|[/+]xml$/.test(part.contentType) ||
   /\.(xml|adf|txt)$/i.test(part.filename ?? '');
+
+const countLetters = (text: string) => text.replace(/\P{L}+/gu, '').length;
 
 async function readMail(raw: Buffer, isAttached = false): Promise<Inquiry[]> {
   const mail = await simpleParser(raw, {
@@ -54,9 +56,12 @@ async function readMail(raw: Buffer, isAttached = false): Promise<Inquiry[]> {
   const text = bounded(mail.text);
   const html = bounded(mail.html || '');
   const files = mail.attachments.filter(isText).map(f => textOf(f.content));
+  const untypedFiles = mail.attachments
+    .filter(part => part.contentType === 'application/octet-stream')
+    .map(part => textOf(part.content));
 
-  const [adf] = [files, [text], [html]]
-    .map(texts => texts.flatMap(adfInquiries))
+  const [adf] = [files, [text], [html], untypedFiles]
+    .map(texts => texts.flatMap(readAdfInquiries))
     .filter(inquiries => inquiries.length > 0);
   if (adf) {
     return adf;
@@ -73,16 +78,22 @@ async function readMail(raw: Buffer, isAttached = false): Promise<Inquiry[]> {
     .map(
       part => `[Attachment not kept - ${part.filename ?? part.contentType}]`,
     );
-  const body = text.trim() || htmlText(html);
   const sender = (mail.replyTo ?? mail.from)?.value[0];
-  return [
+  const readBody = (body: string) =>
     readPlainText([body, ...files, ...unread].join('\n\n'), {
       subject: mail.subject,
       senderName: sender?.name,
       senderAddress: sender?.address,
       messageId: mail.messageId,
-    }),
-  ];
+    });
+
+  // The text part can be a stub, such as "View this message in HTML".
+  const textInquiries = readBody(text);
+  const htmlBody = htmlToText(html);
+  const isTextSufficient =
+    textInquiries.some(inquiry => !inquiry.buyerInferred) ||
+    countLetters(text) >= countLetters(htmlBody);
+  return isTextSufficient ? textInquiries : readBody(htmlBody);
 }
 
 /** A posted web form as "Label: value" lines. */

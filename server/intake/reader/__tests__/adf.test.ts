@@ -37,6 +37,18 @@ test.each([
   ['with tags left open', xml => xml.replace(/<\/(vehicle|make|email)>/g, '')],
   ['quoted in a forward', xml => `FYI\n\n${xml.replace(/^/gm, '> > ')}`],
   ['as quoted-printable', xml => wrap(encode(xml))],
+  [
+    'as quoted-printable in a forward',
+    xml => wrap(encode(xml)).replace(/^(?=.)/gm, '> '),
+  ],
+  ['with quoted-printable residue', xml => xml.replace('Zoë', ' =20 Zoë=20')],
+  [
+    'with a link after the phone',
+    xml => xml.replace('0147', '0147 <(512)%20555-0147>'),
+  ],
+  ['with name types', xml => xml.replaceAll('part=', 'type=')],
+  ['with a <cellphone> tag', xml => xml.replaceAll('phone>', 'cellphone>')],
+  ['after an empty vehicle', xml => xml.replace('<vehicle', '<vehicle/>$&')],
   ['escaped inside HTML', xml => `<html><p>${escaped(xml)}</p></html>`],
   ['in Windows-1252', xml => Buffer.from(xml, 'latin1')],
   ['in UTF-16', xml => Buffer.from(`\ufeff${xml}`, 'utf16le')],
@@ -56,6 +68,10 @@ test.each([
     'Ann B Lo',
   ],
   ['<name part="full"/><first_name>Ann</first_name>', 'Ann'],
+  ['<name>Ann</name><name>Lo</name>', 'Ann Lo'],
+  ['<name><first>Ann</first><last>Lo</last></name>', 'Ann Lo'],
+  ['<name>Ann Lo</name><name part="last">Lo</name>', 'Ann Lo'],
+  ['<name><![CDATA[Pat O&#39;Brien]]></name>', "Pat O'Brien"],
   ['<name>N/A</name>', null],
 ])('reads the name in %s', async (name, buyerName) => {
   expect(await read(adf({ name }))).toMatchObject({ buyerName });
@@ -88,6 +104,25 @@ test('tells a trade-in from the wanted car, whichever is first', async () => {
   });
 });
 
+test.each([
+  '<tradein><vehicle><make>Kia</make></vehicle></tradein>',
+  '<vehicle status="trade-in"><make>Kia</make></vehicle>',
+])('reads %s as a trade-in', async before => {
+  expect(await read(adf({ before }))).toEqual({ ...ZOE, tradeIn: 'Kia' });
+});
+
+test("ignores a co-buyer's contact", async () => {
+  const coBuyer =
+    '<contact><name part="full">Al Ruiz</name><phone type="cellphone">5125550199</phone></contact>';
+  expect(await read(adf().replace('</contact>', `$&${coBuyer}`))).toEqual(ZOE);
+});
+
+test('decodes quoted-printable that has no attributes', async () => {
+  const xml =
+    '<adf><prospect><customer><name>Zoë</name></customer></prospect></adf>';
+  expect((await read(encode(xml))).buyerName).toBe('Zoë');
+});
+
 test("does not take an option's stock number for the car's", async () => {
   const vehicle = '<make>Kia</make><option><stock>P4</stock></option>';
   expect((await read(adf({ vehicle }))).stock).toBeNull();
@@ -98,6 +133,8 @@ test.each([
     'Budget <20000, mail <z@example.com>',
     'Budget <20000, mail <z@example.com>',
   ],
+  ['Is the <title> clean?', 'Is the <title> clean?'],
+  ['Mine is a <year>2010</year> Kia', 'Mine is a <year>2010</year> Kia'],
   ['One<br>Two', 'One\nTwo'],
   ['<![CDATA[One<br/>Two]]>', 'One\nTwo'],
 ])('keeps all of the comment %s', async (comments, message) => {

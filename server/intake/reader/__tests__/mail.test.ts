@@ -15,6 +15,18 @@ describe('ADF in an e-mail', () => {
     ['the body', { text: adf() }],
     ['an HTML body', { html: adf() }],
     ['an attachment', { text: 'See attached.', attachments: [file] }],
+    [
+      'an attachment without a type',
+      {
+        attachments: [
+          {
+            ...file,
+            filename: 'lead',
+            contentType: 'application/octet-stream',
+          },
+        ],
+      },
+    ],
     ['both the body and an attachment', { text: adf(), attachments: [file] }],
     ['escaped HTML', { html: `<pre>${adf().replace(/</g, '&lt;')}</pre>` }],
   ])('is found once in %s', async (_, parts) => {
@@ -54,6 +66,15 @@ describe('labelled text', () => {
     ],
     ['with bold labels', text => text.replace(/^([\w #-]{3,}:)/gm, '*$1*')],
     ['with values below', text => text.replace(/(Name|Cell|VIN): /g, '$1:\n')],
+    [
+      'with several pairs on a line',
+      text => text.replace(/\n(Last Name|Cell|VIN)/g, ' | $1'),
+    ],
+    [
+      'with labels that have no colon',
+      text => text.replace(/(Name|Cell|VIN): /g, '$1\n'),
+    ],
+    ['with no-break spaces', text => text.replaceAll(' ', '\u00a0')],
     ['as HTML', text => `<div>${text.replace(/\n/g, '<br>')}</div>`],
   ])('is read %s', async (_, rewrite) => {
     expect(await readText(rewrite(LABELLED))).toMatchObject({
@@ -78,6 +99,66 @@ describe('labelled text', () => {
         source: 'Wheels Market',
       },
     ]);
+  });
+
+  test.each([
+    [
+      'paragraphs in its cells',
+      '<tr><td><p>Name</p></td><td><p>Ann Lo</p></td></tr><tr><td><p>Phone</p></td><td><p>5125550142</p></td></tr>',
+    ],
+    [
+      'two pairs in a row',
+      '<tr><td>Name:</td><td>Ann Lo</td><td>Phone:</td><td>5125550142</td></tr>',
+    ],
+  ])('is read from a table with %s', async (_, rows) => {
+    expect(await readMail({ html: `<table>${rows}</table>` })).toMatchObject([
+      { buyerName: 'Ann Lo', buyerPhone: '5125550142' },
+    ]);
+  });
+
+  test('is read from the HTML part when the text part is a stub', async () => {
+    const html = LABELLED.replaceAll('\n', '<br>');
+    expect(await readMail({ text: 'View this in HTML.', html })).toMatchObject([
+      { buyerName: 'Omar Haddad' },
+    ]);
+  });
+
+  test('excludes the signature above an Outlook forward', async () => {
+    const text = `Cell: 5125550100\n\nFrom: leads@wheels.example\nSent: Monday\n\n${LABELLED}`;
+    expect(await readMail({ subject: 'FW: Lead', text })).toMatchObject([
+      { buyerPhone: '512.555.0112' },
+    ]);
+  });
+
+  test("excludes the phone number in the sender's support footer", async () => {
+    const text =
+      'Email: ann@example.com\nComments: Hi\n\nWheels dealer support\nPhone: 8005550100';
+    expect(await readText(text)).toMatchObject({
+      buyerPhone: null,
+      message: 'Hi',
+    });
+  });
+
+  test('gives one inquiry for each buyer of a digest', async () => {
+    const text =
+      'Name: Ann\nPhone: 5125550142\n\nName: Bo\nEmail: bo@example.com';
+    expect(await readMail({ text })).toMatchObject([
+      { buyerName: 'Ann', buyerPhone: '5125550142', buyerEmail: null },
+      { buyerName: 'Bo', buyerPhone: null, buyerEmail: 'bo@example.com' },
+    ]);
+  });
+
+  test("keeps a list of labels inside the buyer's message", async () => {
+    const message =
+      'I have a trade.\nYear: 2010\nMiles: 99000\nWhat is it worth?';
+    expect(
+      await readText(`Phone: 5125550142\nComments: ${message}`),
+    ).toMatchObject({ message, wanted: null });
+  });
+
+  test("finds a VIN in the vehicle's title", async () => {
+    const text = 'Phone: 5125550142\nVehicle: Durango (1C4RDJDG2KC812376)';
+    expect((await readText(text)).vin).toBe('1C4RDJDG2KC812376');
   });
 
   test('is read from a web form', async () => {
@@ -130,6 +211,38 @@ describe('other text', () => {
       stock: 'A17',
       message: 'Stock #A17\n\nCall me on (512) 555-0142.',
     });
+  });
+
+  test('combines the sender with the phone number in their signature', async () => {
+    const mail = {
+      from: 'Ann Lo <ann@example.com>',
+      text: 'Is it sold?\n\nCell: 5125550142',
+    };
+    expect(await readMail(mail)).toMatchObject([
+      {
+        buyerName: 'Ann Lo',
+        buyerEmail: 'ann@example.com',
+        buyerPhone: '5125550142',
+      },
+    ]);
+  });
+
+  test('excludes the signature that a reply quotes', async () => {
+    const mail = {
+      from: 'ann@example.com',
+      subject: 'Re: Durango',
+      text: 'Yes.\n\n> Phone: 5125550100',
+    };
+    expect(await readMail(mail)).toMatchObject([{ buyerPhone: null }]);
+  });
+
+  test('reads the author of a forwarded e-mail as the buyer', async () => {
+    const text =
+      '---- Forwarded message ----\nFrom: Ann Lo <ann@example.com>\n\nIs it sold?';
+    const mail = { from: 'sam@harbor.example', subject: 'Fwd: Durango', text };
+    expect(await readMail(mail)).toMatchObject([
+      { buyerName: 'Ann Lo', buyerEmail: 'ann@example.com' },
+    ]);
   });
 
   test('takes no robot for the buyer, and names a file it cannot keep', async () => {
