@@ -67,6 +67,9 @@ it.each([
   [vinOf('WBAPK5G5', 'BN'), { engine: '3.0L I6' }],
   [vinOf('1FTEW1CP', 'JF'), { drive: 'RWD', doors: 4 }],
   [vinOf('1FTMF1EP', 'JF'), { drive: '4WD', doors: 2 }],
+  [vinOf('2CNFLFE5', 'B6'), { drive: null }],
+  [vinOf('2CNFLGE5', 'B6'), { drive: '4WD' }],
+  [vinOf('5LMFU285', '9L'), { drive: '4WD' }],
   [vinOf('1HGCM554', '5A'), { transmission: 'Manual' }],
   [vinOf('1HGCM564', '5A'), { transmission: 'Automatic' }],
 ])("reads trim names and makers' codes in %s", async (vin, specs) => {
