@@ -16,21 +16,20 @@ export class WatchedClient extends Client {
     super({ ...config, stream: () => socket });
     this.socket = socket;
     this.on('drain', () => (this.wait = undefined));
-    this.query = new Proxy(this.query, {
-      apply: (query, _, args) => {
-        this.wait ??= this.waitFromNow();
-        return Reflect.apply(query, this, args);
-      },
-    });
   }
 
-  private waitFromNow() {
+  override query(...args: unknown[]) {
+    this.wait ??= this.startWait();
+    return Reflect.apply(super.query, this, args);
+  }
+
+  private startWait() {
     return { since: performance.now(), bytesRead: this.socket.bytesRead };
   }
 
   isSilent() {
     if (this.wait && this.wait.bytesRead !== this.socket.bytesRead) {
-      this.wait = this.waitFromNow();
+      this.wait = this.startWait();
     }
     const since = this.wait?.since ?? Infinity;
     return performance.now() - since > LIMITS.silentDatabaseSeconds * 1_000;
