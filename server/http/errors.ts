@@ -7,7 +7,7 @@ import type {
 import type { z } from 'zod';
 import { notFound, Refusal, refusalFromZod } from '@lotlight/domain/errors';
 import { isOutage } from '../db/unreachable';
-import { omitEmptyFields } from './emptyInput';
+import { parseIgnoringEmptyFields } from './emptyInput';
 import { RateRefusal } from './rateLimit';
 
 /** What to tell the sender of a request that failed. Logs what is our own fault. */
@@ -58,9 +58,9 @@ export const validateWithZod: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart, method }) =>
   input => {
     const isPostBody = httpPart === 'body' && method === 'POST';
-    const { data, error } = schema.safeParse(
-      isPostBody ? omitEmptyFields(input) : input,
-    );
+    const { data, error } = isPostBody
+      ? parseIgnoringEmptyFields(schema, input)
+      : schema.safeParse(input);
     if (!error) {
       return { value: data };
     }
