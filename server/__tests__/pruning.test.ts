@@ -20,6 +20,7 @@ const LAPSING = Object.entries({
   rate_windows: 'ends_at',
   intake_receipts: 'at',
   vehicle_moves: 'at',
+  lead_moves: 'at',
 });
 
 const tablesInUse = () =>
@@ -33,6 +34,7 @@ test('expired sessions, codes and keys are pruned, and live ones kept', async ()
   const { owner, car } = await addTradingDealership(server);
   const { email } = owner.user;
   await owner.patch(`/vehicles/${car.id}`, { priceCents: 100 });
+  await query('update leads set inquired_at = now()');
   await owner.post('/auth/refresh', owner.tokens);
   await signInToOffice(server.url, owner.user);
   await mailCausedBy(server.mailbox, email, () =>

@@ -16,6 +16,7 @@ const LEFT_EMPTY = [
   'vin_schemas',
   'vin_schema_spans',
   'vehicle_moves',
+  'lead_moves',
 ];
 
 // Not read with URL, which refuses a socket's address for having no host.

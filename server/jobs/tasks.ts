@@ -1,10 +1,10 @@
 import { alertJob, reminderJob } from '../alerts/jobs';
 import { pruneSessionsAndCodes } from '../auth/expiry';
 import { resetCodeJob } from '../auth/recovery';
+import { pruneMoves } from '../db/moves';
 import { pruneRetryKeys } from '../http/idempotency';
 import { pruneRateWindows } from '../http/rateLimit';
 import { pruneIntakeReceipts } from '../intake/receive';
-import { pruneVehicleMoves } from '../vehicles/list';
 import { importJob } from '../import/job';
 import { pruneUploads } from '../import/uploads';
 import { sweepPhotosJob } from '../photos/sweep';
@@ -18,7 +18,7 @@ export const pruneJob: Job = {
     await pruneRetryKeys(db);
     await pruneRateWindows(db);
     await pruneUploads(db);
-    await pruneVehicleMoves(db);
+    await pruneMoves(db);
     await pruneIntakeReceipts(db);
     await pruneSessionsAndCodes(db);
     await pruneFailedJobs(db);

@@ -11,6 +11,7 @@ import {
 import { leadSearchTerms } from '@lotlight/domain/leadSearch';
 import type { Member } from '../auth/identify';
 import { isoText } from '../db/json';
+import { isCommittedAfter, snapshotSchema } from '../db/moves';
 import {
   all,
   merged,
@@ -51,6 +52,8 @@ interface Params extends SearchParams {
   limit?: number;
   inquiredAt?: string;
   id?: string;
+  /** The first page's snapshot. */
+  snapshot?: string;
 }
 
 const LATEST_FIRST = sql`inquired_at desc, id desc`;
@@ -74,40 +77,73 @@ function conditionsOf(shape: Shape, param: Param<Params>) {
   };
 }
 
-function pageLeads(shape: Shape, param: Param<Params>, wanted: Sql) {
+/** The next leads in order, without those in the `moved` CTE of a later page. */
+function selectUnmovedLeads(shape: Shape, param: Param<Params>, rowCount: Sql) {
   const { narrow, listed } = conditionsOf(shape, param);
+  const isIncluded = shape.continuing
+    ? all(listed, sql`id not in (select id from moved)`)
+    : listed;
   const columns = sql`inquired_at, id`;
-  const latestOf = (ranges: Sql[]) =>
+  const selectLatest = (ranges: Sql[]) =>
     merged(
       ranges.map(range => sql`select ${columns} from leads where ${range}`),
       LATEST_FIRST,
-      wanted,
+      rowCount,
     );
   if (narrow) {
     const matches = shape.searching && matchesSearch(param);
-    return latestOf([all(narrow, onlyTested(all(listed, matches)))]);
+    return selectLatest([all(narrow, onlyTested(all(isIncluded, matches)))]);
   }
   const ranges = shape.byStatus
-    ? [listed]
+    ? [isIncluded]
     : LEAD_STATUSES.map(status =>
-        all(listed, sql`status = ${sql.lit(status)}`),
+        all(isIncluded, sql`status = ${sql.lit(status)}`),
       );
   const size = sql`select sum(count) from lead_counts where dealership_id = ${param('dealershipId')}`;
   return shape.searching
     ? firstMatches(
-        { table: 'leads', columns, ranges, order: LATEST_FIRST, wanted, size },
+        {
+          table: 'leads',
+          columns,
+          ranges,
+          order: LATEST_FIRST,
+          wanted: rowCount,
+          size,
+        },
         param,
       )
-    : latestOf(ranges);
+    : selectLatest(ranges);
+}
+
+/** Sorts a lead whose buyer wrote again by the `inquired_at` that the first page saw. */
+function selectLaterPage(shape: Shape, param: Param<Params>, rowCount: Sql) {
+  const { narrow, listed } = conditionsOf(shape, param);
+  return sql`
+    with moved as materialized (
+      select distinct on (lead_id) lead_id as id, inquired_at from lead_moves move
+      where dealership_id = ${param('dealershipId')} and ${isCommittedAfter(param('snapshot'))}
+      order by lead_id, move.id)
+    select * from (${selectUnmovedLeads(shape, param, rowCount)}) unmoved
+    union all
+    select inquired_at, id from moved, lateral (
+      select dealership_id, vehicle_id, assignee_id, status, follow_up_on, search_text
+      from leads where id = moved.id limit 1
+    ) lead
+    where ${all(narrow, listed, shape.searching && matchesSearch(param))}
+    order by ${LATEST_FIRST} limit ${rowCount}`;
 }
 
 const listQuery = preparedByShape<Shape, Params, PageRow>((shape, param) => {
-  const wanted = oneMoreThan(param('limit'));
-  return pageFrom(pageLeads(shape, param, wanted), {
+  const rowCount = oneMoreThan(param('limit'));
+  const selectRows = shape.continuing ? selectLaterPage : selectUnmovedLeads;
+  const snapshot = shape.continuing
+    ? param('snapshot')
+    : sql`pg_current_snapshot()`;
+  return pageFrom(selectRows(shape, param, rowCount), {
     order: LATEST_FIRST,
-    wanted,
+    wanted: rowCount,
     item: sql`(select ${LEAD_SUMMARY} from leads lead ${WITH_CAR} where lead.id = listed.id)`,
-    position: sql`json_build_array(${sql.raw(isoText('inquired_at'))}, id)`,
+    position: sql`json_build_array(${sql.raw(isoText('inquired_at'))}, id, ${snapshot}::pg_snapshot)`,
   });
 });
 
@@ -143,13 +179,15 @@ function filtered(
   };
 }
 
-const positionSchema = z.tuple([instantSchema, idSchema]);
+const positionSchema = z.tuple([instantSchema, idSchema, snapshotSchema]);
 
 /** A page of leads, as JSON. */
 export async function listLeads(read: Read, member: Member, query: LeadQuery) {
   const { status, limit, cursor, q = '' } = query;
   const { shape, params } = filtered(member, query);
-  const [inquiredAt, id] = cursor ? readCursor(positionSchema, cursor) : [];
+  const [inquiredAt, id, snapshot] = cursor
+    ? readCursor(positionSchema, cursor)
+    : [];
   const terms = leadSearchTerms(q);
   const [page = { items: null, position: null }] = await read(
     listQuery(
@@ -165,6 +203,7 @@ export async function listLeads(read: Read, member: Member, query: LeadQuery) {
         limit,
         inquiredAt,
         id,
+        snapshot,
         ...searchParams(member.dealershipId, terms),
       },
     ),

@@ -1,4 +1,4 @@
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 import type { LeadActivity, LeadStatus } from '@lotlight/domain/lead';
 
 export interface LeadTables {
@@ -42,6 +42,7 @@ export interface LeadTables {
     status: LeadStatus;
     count: number;
   };
+  leadMoves: { at: GeneratedAlways<string> };
   intakeKeys: { dealershipId: string; key: string };
   intakeReceipts: {
     dealershipId: string;

@@ -1,8 +1,6 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { todayIn } from '@lotlight/domain/calendar';
 import { daySchema, idSchema } from '@lotlight/domain/fields';
-import { LIMITS } from '@lotlight/domain/limits';
 import {
   VEHICLE_SORTS,
   VEHICLE_STATUSES,
@@ -12,7 +10,7 @@ import { invalidField } from '@lotlight/domain/errors';
 import { ageBandDates } from '@lotlight/domain/vehicleAge';
 import { searchTerms } from '@lotlight/domain/search';
 import type { Member } from '../auth/identify';
-import type { Db } from '../db/connect';
+import { snapshotSchema } from '../db/moves';
 import type { Read } from '../db/reader';
 import { searchParams } from '../db/search';
 import { instantSchema, pageJson, readCursor } from '../http/cursor';
@@ -22,25 +20,9 @@ import type { Shelf } from './tables';
 const UNSOLD: Shelf[] = ['available', 'pending'];
 const EMPTY_PAGE = { items: null, position: null };
 
-/** PostgreSQL's "first:next:running,running", whose transactions must be in order. */
-function isSnapshot(snapshot: string) {
-  const [first = 0, next = 0, ...running] = (snapshot.match(/\d+/g) ?? []).map(
-    Number,
-  );
-  return (
-    !running.includes(next) &&
-    [first, ...running, next].every(
-      (id, index, ids) => id % 2 ** 32 > 0 && id >= (ids[index - 1] ?? 0),
-    )
-  );
-}
-
 const positionSchema = z.tuple([
   z.enum(VEHICLE_SORTS),
-  z
-    .string()
-    .regex(/^\d{1,15}:\d{1,15}:(\d{1,15}(,\d{1,15})*)?$/)
-    .refine(isSnapshot),
+  snapshotSchema,
   idSchema,
   instantSchema,
   daySchema,
@@ -93,9 +75,4 @@ export async function listVehicles(
   const [page = EMPTY_PAGE] =
     shelves.length > 0 ? await read(listQuery(shape, params)) : [];
   return pageJson(page);
-}
-
-export async function pruneVehicleMoves(db: Db) {
-  const oldest = sql<string>`now() - make_interval(days => ${LIMITS.cursorDays})`;
-  await db.deleteFrom('vehicleMoves').where('at', '<', oldest).execute();
 }

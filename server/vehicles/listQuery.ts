@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { VehicleSort } from '@lotlight/domain/vehicle';
 import { SORT_ORDERS, type SortKey } from '@lotlight/domain/vehicleList';
 import { isoText } from '../db/json';
+import { isCommittedAfter } from '../db/moves';
 import { all, merged, oneMoreThan, pageFrom } from '../db/pages';
 import { preparedByShape, type Param } from '../db/prepared';
 import { firstMatches, matchesSearch, type SearchParams } from '../db/search';
@@ -78,14 +79,11 @@ function laterCars(shape: Shape, param: Param<Params>) {
     shape,
     param,
   );
-  const snapshot = sql`${param('snapshot')}::pg_snapshot`;
   return sql`
     with moved as materialized (
       select distinct on (vehicle_id) vehicle_id as id, in_stock_on, price_cents, mileage
       from vehicle_moves move
-      where ${isOurs} and not pg_visible_in_snapshot(transaction_id, ${snapshot})
-        and transaction_id >= pg_snapshot_xmin(${snapshot})
-        and transaction_id < pg_snapshot_xmax(pg_current_snapshot())
+      where ${isOurs} and ${isCommittedAfter(param('snapshot'))}
       order by vehicle_id, move.id)
     select * from (${settledCars(shape, param)}) settled
     union all

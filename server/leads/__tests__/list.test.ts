@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { LEAD_STATUSES, summarizeLead } from '@lotlight/domain/lead';
+import { intakeOf } from '../../../test/leads/intake';
+import { adf } from '../../../test/leads/messages';
 import { serverForTests } from '../../../test/support/testServer';
 
 const server = serverForTests();
@@ -105,6 +107,39 @@ test('paging neither skips nor repeats while leads arrive', async () => {
   expect(seen.sort()).toEqual(expected.sort());
   expect((await owner.get('/leads?cursor=nonsense')).status).toBe(400);
 });
+
+test.each(['', 'status=new', 'q=zoe', 'due=true'])(
+  'paging with "%s" lists each lead once while its buyer writes again',
+  async filter => {
+    const owner = await server.addMember();
+    const intake = await intakeOf(server, owner);
+    const sendInquiries = async comments => {
+      const leadIds = [];
+      for (const index of [1, 2, 3, 4, 5]) {
+        const email = `zoe${index}@example.com`;
+        leadIds.push(...(await intake.send(adf({ email, comments }))));
+      }
+      return leadIds;
+    };
+    const leadIds = await sendInquiries('Is it available?');
+    for (const id of leadIds) {
+      await owner.patch(`/leads/${id}`, { followUpOn: '2020-01-01' });
+    }
+
+    const listedIds = [];
+    let cursor = '';
+    while (cursor !== null) {
+      const { body } = await owner.get(
+        `/leads?${filter}&limit=2&cursor=${cursor}`,
+      );
+      listedIds.push(...body.items.map(lead => lead.id));
+      cursor = body.nextCursor;
+      await sendInquiries(`Message ${listedIds.length}`);
+    }
+
+    expect(listedIds).toEqual(leadIds.toReversed());
+  },
+);
 
 test('counts stay true under simultaneous moves and when staff leave', async () => {
   const owner = await server.addMember();

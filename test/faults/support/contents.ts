@@ -35,7 +35,7 @@ export async function expectedPhotoFiles(db) {
 export async function rowsIn({ pool }) {
   const { rows: tables } = await pool.query(
     `select relname as name from pg_class where relnamespace = 'public'::regnamespace and relkind = 'r'
-     and relname !~ '^(vin_|vehicle_moves|job_workers)'`,
+     and relname !~ '^(vin_|vehicle_moves|lead_moves|job_workers)'`,
   );
   const contents = {
     sequences: (
