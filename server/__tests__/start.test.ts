@@ -1,5 +1,6 @@
 import { once, EventEmitter } from 'node:events';
 import { sql } from 'kysely';
+import { createEmptyDatabase } from '../../test/support/database';
 import { createSurroundings } from '../../test/support/testServer';
 import { openContext } from '../context';
 import { pruneJob } from '../jobs/tasks';
@@ -48,3 +49,17 @@ test('a server whose port is taken says so and leaves nothing open', async () =>
   await first.close();
   expect(context.pool.ended).toBe(true);
 });
+
+test('two instances that start together on an empty database both succeed', async () => {
+  const database = await createEmptyDatabase();
+  const settings = readSettings({
+    DATABASE_URL: database.url,
+    LOG_LEVEL: 'silent',
+  });
+  const startAndStop = async () => (await openContext(settings)).close();
+
+  const results = await Promise.allSettled([startAndStop(), startAndStop()]);
+  await database.drop();
+
+  expect(results).toEqual([{ status: 'fulfilled' }, { status: 'fulfilled' }]);
+}, 180_000);

@@ -14,27 +14,36 @@ const server = serverForTests(async ({ SMTP_URL }) => {
 });
 afterAll(() => link.close());
 
+const waitForFailedJob = () =>
+  eventually(async () => {
+    const { rowCount } = await server.context.pool.query(
+      'select from graphile_worker.jobs where last_error is not null',
+    );
+    expect(rowCount).toBe(1);
+  });
+
 test.each(['cut', 'freeze'])(
   'with mail down (%s), recovery says so, leads still arrive, and their alerts follow',
   async failure => {
     const owner = await server.addMember();
     const { email } = owner.user;
     const intake = await intakeOf(server, owner);
-    const askForCode = () =>
+    const requestResetCode = () =>
       server.anonymous.post('/auth/forgot-password', { email });
 
     link[failure]();
     expect(await intake.send(adf())).toHaveLength(1);
-    expect(await askForCode()).toMatchObject({
+    expect(await requestResetCode()).toMatchObject({
       status: 503,
       body: { message: "The email couldn't be sent. Try again in a moment" },
     });
+    await waitForFailedJob();
 
     expect(await mailCausedBy(server.mailbox, email, link.restore)).toContain(
       '/open/leads/',
     );
     expect(
-      codeIn(await mailCausedBy(server.mailbox, email, askForCode)),
+      codeIn(await mailCausedBy(server.mailbox, email, requestResetCode)),
     ).toHaveLength(LIMITS.mailedCodeDigits);
   },
 );
