@@ -24,6 +24,11 @@
         display: flex;
         flex-direction: column;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, FlashList mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs + space.xxs,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radii.pill,
     borderWidth: sizes.hairline,
     borderColor: colors.hairlineStrong,
