@@ -26,6 +26,7 @@ import type { Routes } from './http/routes';
 import { intakeRoutes } from './intake/routes';
 import { leadRoutes } from './leads/routes';
 import { liveRoutes } from './live/routes';
+import { privacyPage } from './office/pages/privacy';
 import { officeRoutes } from './office/routes';
 import { photoRoutes } from './photos/routes';
 import { vehicleRoutes } from './vehicles/routes';
@@ -42,6 +43,7 @@ const SUBJECTS: Routes[] = [
   authRoutes,
   googleRoutes,
   officeRoutes,
+  privacyPage,
   catalogRoutes,
   operationRoutes,
 ];

@@ -7,6 +7,7 @@ import { importCommand } from '../import/commands';
 import { intakeKeyCommand } from '../intake/commands';
 import {
   addUserCommand,
+  eraseUserCommand,
   grantCommand,
   revokeCommand,
   setPasswordCommand,
@@ -18,7 +19,11 @@ const GROUPS: [name: string, description: string, commands: Command[]][] = [
     'Add dealerships and show their lead keys',
     [addDealershipCommand, intakeKeyCommand],
   ],
-  ['user', 'Add users and set passwords', [addUserCommand, setPasswordCommand]],
+  [
+    'user',
+    'Add and erase users, and set passwords',
+    [addUserCommand, setPasswordCommand, eraseUserCommand],
+  ],
   [
     'member',
     'Grant and revoke access to a dealership',

@@ -10,6 +10,7 @@ import {
 import { parseOrRefuse, Refusal } from '@lotlight/domain/errors';
 import { emailSchema, idSchema, text } from '@lotlight/domain/fields';
 import { adminAction } from '../admin/action';
+import { eraseAccount } from '../auth/eraseAccount';
 import { setPasswordAsOperator } from '../auth/recovery';
 import { addUser, findUser } from '../auth/users';
 import type { Context } from '../context';
@@ -65,19 +66,30 @@ export const addUserCommand = new Command('add')
     }),
   );
 
+const emailOptionSchema = z.object({ email: emailSchema });
+
 export const setPasswordCommand = new Command('set-password')
   .description("Set a user's password, and sign them out everywhere")
   .requiredOption('--email <address>', "the user's email")
   .requiredOption('--password-stdin', 'read the password from standard input')
   .action(
     adminAction(async ({ db }, command) => {
-      const { email } = parseOrRefuse(
-        z.object({ email: emailSchema }),
-        command.opts(),
-      );
+      const { email } = parseOrRefuse(emailOptionSchema, command.opts());
       const { id } = await getUserByEmail(db, email);
       await setPasswordAsOperator(db, email, await readPasswordFromStdin());
       return { json: { id }, text: `Set the password of ${email}` };
+    }),
+  );
+
+export const eraseUserCommand = new Command('erase')
+  .description('Erase the account of a user who has no dealership left')
+  .requiredOption('--email <address>', "the user's email")
+  .action(
+    adminAction(async ({ db }, command) => {
+      const { email } = parseOrRefuse(emailOptionSchema, command.opts());
+      const { id } = await getUserByEmail(db, email);
+      await eraseAccount(db, id);
+      return { json: { id }, text: `Erased the account of ${email}` };
     }),
   );
 

@@ -3,7 +3,7 @@
  * match counts, and a route that matches nothing fails until it is placed here.
  */
 const POLICY = [
-  [/^GET \/(health|openapi\.json|open\/.*)$/, 'public'],
+  [/^GET \/(health|privacy|openapi\.json|open\/.*)$/, 'public'],
   [/^POST \/intake\/:key$/, 'public'],
   [/ \/auth\/(login|refresh|(forgot|reset)-password|google\/\w+)$/, 'public'],
   [/ \/(auth\/logout|me)\b/, 'signedIn'],

@@ -203,3 +203,11 @@ test("the style sheet carries the app's theme and fonts, and every variable that
     (await server.anonymous.get('/office/assets/..%2Fmain.js')).status,
   ).toBe(400);
 });
+
+test('the privacy notice is served without a session or a cookie', async () => {
+  const { status, headers, body } = await server.anonymous.get('/privacy');
+
+  expect(status).toBe(200);
+  expect(body).toContain('<h1>Privacy</h1>');
+  expect(headers.getSetCookie()).toEqual([]);
+});

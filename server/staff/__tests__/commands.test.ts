@@ -1,5 +1,6 @@
 import { runAdmin } from '../../../test/support/processes';
 import { serverForTests } from '../../../test/support/testServer';
+import { getUser } from '../../auth/users';
 import { newSecret } from '../../secrets';
 
 jest.setTimeout(240_000);
@@ -85,6 +86,28 @@ test("set-password replaces a user's password and ends their sessions", async ()
   const login = await server.anonymous.post('/auth/login', { email, password });
   expect(login.status).toBe(200);
   expect((await member.get('/me')).status).toBe(401);
+});
+
+test("erase removes a former member's name, email and password", async () => {
+  const { id, email } = await server.addUser();
+
+  await admin(`user erase --email ${email}`);
+
+  expect(await getUser(server.db, id)).toMatchObject({
+    email: `${id}@erased.invalid`,
+    displayName: 'Former staff member',
+    providers: [],
+  });
+});
+
+test('erase leaves the account of a current member unchanged', async () => {
+  const member = await server.addMember('sales');
+  const { email } = member.user;
+
+  const { stderr } = await run(`user erase --email ${email}`);
+
+  expect(stderr).toContain('Revoke their access to Harbor Motors');
+  expect((await member.get('/me')).body.email).toBe(email);
 });
 
 test('a failure names its cause and prints nothing else', async () => {
