@@ -1,12 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { wizardText } from '../constants/text/wizard';
+import { useDevice } from '../services/device';
+import { newIdempotencyKey } from '../services/http/idempotency';
 import { confirm } from '../stores/dialog';
-import { keepDraft, loadDraft } from '../stores/drafts';
+import { deleteDraft, loadDraft, storeDraft } from '../stores/drafts';
 import type { VehicleDraft } from '../types/draft';
 import {
+  applyDistanceUnit,
   draftFor,
   EMPTY_DRAFT,
-  inUnit,
   isBlank,
   joinKnown,
 } from '../utils/draft';
@@ -14,64 +16,69 @@ import { useDraftPhotos } from './useDraftPhotos';
 import { useMembership } from './useMembership';
 import { usePhotoOwner } from './useUnsentAlbum';
 
-/** The draft that the wizard starts from: the kept one, or one for `scannedVin`. */
+interface DraftState {
+  id: string;
+  initial: VehicleDraft;
+  /** True if `initial` was loaded from storage. */
+  resumed: boolean;
+}
+
+const confirmReplace = ({ values: { year, make, model } }: VehicleDraft) =>
+  confirm({
+    ...wizardText.discard,
+    title: wizardText.replaceTitle,
+    message: wizardText.replaceMessage(joinKnown([year, make, model])),
+    destructive: true,
+  });
+
+/** The stored draft, or a new one for `scannedVin`. Undefined while it loads. */
 export function useDraft(scannedVin?: string) {
+  const device = useDevice();
   const owner = usePhotoOwner();
   const { distanceUnit } = useMembership().dealership;
   const photos = useDraftPhotos();
-  const [opened, setOpened] = useState<{
-    start: VehicleDraft;
-    resumed: boolean;
-  }>();
-  // A new attempt gets a new form.
-  const [attempt, setAttempt] = useState(0);
+  const [state, setState] = useState<DraftState>();
 
-  const restart = (start: VehicleDraft) => {
-    keepDraft(owner);
+  const startDraft = (initial: VehicleDraft) => {
+    deleteDraft(owner);
     photos.discard();
-    setOpened({ start, resumed: false });
-    setAttempt(count => count + 1);
+    setState({ id: newIdempotencyKey(device), initial, resumed: false });
   };
 
-  const open = useEffectEvent(async (vin?: string) => {
-    const kept = await loadDraft(owner);
-    if (!kept) {
-      setOpened({ start: vin ? draftFor(vin) : EMPTY_DRAFT, resumed: false });
+  const openDraft = useEffectEvent(async (vin?: string) => {
+    const stored = await loadDraft(owner);
+    if (!stored) {
+      startDraft(vin ? draftFor(vin) : EMPTY_DRAFT);
       return;
     }
-    setOpened({ start: inUnit(kept, distanceUnit), resumed: true });
-    const { year, make, model } = kept.values;
-    const question = {
-      ...wizardText.discard,
-      title: wizardText.replaceTitle,
-      message: wizardText.replaceMessage(joinKnown([year, make, model])),
-      destructive: true,
-    };
-    if (vin && vin !== kept.values.vin && (await confirm(question))) {
-      restart(draftFor(vin));
+    setState({
+      id: stored.id,
+      initial: applyDistanceUnit(stored, distanceUnit),
+      resumed: true,
+    });
+    if (vin && vin !== stored.values.vin && (await confirmReplace(stored))) {
+      startDraft(draftFor(vin));
     }
   });
   useEffect(() => {
-    void open(scannedVin);
+    void openDraft(scannedVin);
   }, [scannedVin]);
 
   return (
-    opened && {
-      ...opened,
-      attempt,
-      keep: (draft: VehicleDraft) =>
-        keepDraft(
-          owner,
-          isBlank(draft.values) ? undefined : { ...draft, distanceUnit },
-        ),
+    state && {
+      ...state,
+      store: (draft: VehicleDraft) =>
+        isBlank(draft.values)
+          ? deleteDraft(owner)
+          : storeDraft(owner, { ...draft, id: state.id, distanceUnit }),
       discard: async () => {
         if (await confirm({ ...wizardText.discard, destructive: true })) {
-          restart(EMPTY_DRAFT);
+          startDraft(EMPTY_DRAFT);
         }
       },
       finish: (vehicleId: string) => {
         photos.attachTo(vehicleId);
-        keepDraft(owner);
+        deleteDraft(owner);
       },
     }
   );

@@ -12,7 +12,6 @@ import { useUnsentAlbum } from './useUnsentAlbum';
 export function useDraftPhotos() {
   const { album, unsent } = useUnsentAlbum(null);
   return {
-    count: unsent.length,
     slots: photoSlots([], unsent),
     add: (files: PhotoFile[]) => addUnsent(album, files),
     order: (slots: PhotoSlot[]) => orderUnsent(slots.map(({ id }) => id)),

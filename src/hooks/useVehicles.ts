@@ -207,13 +207,13 @@ interface WriteHandling {
 }
 
 function useVehicleWrite<Input>(
-  send: (api: Api, input: Input, idempotencyKey: string) => Promise<Vehicle>,
+  send: (api: Api, input: Input) => Promise<Vehicle>,
   { quiet, id }: WriteHandling & { id?: string },
 ) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useWrite({
-    send: (input: Input, key) => send(api, input, key),
+    send: (input: Input) => send(api, input),
     quiet,
     onSuccess: vehicle => {
       storeVehicle(queryClient, vehicle);
@@ -228,8 +228,17 @@ function useVehicleWrite<Input>(
   });
 }
 
+interface CreateRequest {
+  vehicle: NewVehicle;
+  idempotencyKey: string;
+}
+
 export const useCreateVehicle = (handling: WriteHandling = {}) =>
-  useVehicleWrite<NewVehicle>(vehicles.addVehicle, handling);
+  useVehicleWrite(
+    (api, { vehicle, idempotencyKey }: CreateRequest) =>
+      vehicles.addVehicle(api, vehicle, idempotencyKey),
+    handling,
+  );
 
 export const useUpdateVehicle = (id: string, handling?: WriteHandling) =>
   useVehicleWrite(

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { NewVehicle } from '@lotlight/domain/vehicle';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type FieldPath } from 'react-hook-form';
 import { ApiError } from '../services/http/ApiError';
+import { deriveIdempotencyKey } from '../utils/draft';
 import { toast } from '../utils/toast';
 import {
   showFieldErrors,
@@ -25,27 +27,27 @@ export function useWizard(
 ) {
   const form = useForm({
     resolver: zodResolver(vehicleFormSchema),
-    defaultValues: draft.start.values,
+    defaultValues: draft.initial.values,
   });
-  const identification = useVinLookup(form, draft.start.source);
+  const identification = useVinLookup(form, draft.initial.source);
   const { source } = identification;
   const steps = wizardSteps(usePermission('managePhotos'));
-  const [reached, goTo] = useState(draft.start.step);
+  const [reached, goTo] = useState(draft.initial.step);
   const index = Math.min(reached, steps.length - 1);
   const step = steps[index] ?? VIN_STEP;
 
-  const keep = useEffectEvent(() =>
-    draft.keep({ step: index, source, values: form.getValues() }),
+  const storeDraft = useEffectEvent(() =>
+    draft.store({ step: index, source, values: form.getValues() }),
   );
   useEffect(() => {
-    keep();
+    storeDraft();
   }, [index, source]);
   useEffect(
     () =>
       form.subscribe({
         formState: { values: true },
         callback: change => {
-          keep();
+          storeDraft();
           // The form itself revisits an error only after a submit, not a Next.
           const name = change.name as FieldPath<VehicleFormValues> | undefined;
           if (name && form.getFieldState(name).invalid) {
@@ -75,17 +77,17 @@ export function useWizard(
   };
 
   const creation = useCreateVehicle({ quiet: isAboutFields });
-  const save = form.handleSubmit(
-    fields =>
-      creation.mutateAsync(fields).then(
-        ({ id }) => {
-          draft.finish(id);
-          onSaved(id);
-        },
-        error => isAboutFields(error) && showRefusal(error),
-      ),
-    showFirstError,
-  );
+  const createVehicle = (vehicle: NewVehicle) => {
+    const idempotencyKey = deriveIdempotencyKey(draft.id, vehicle);
+    return creation.mutateAsync({ vehicle, idempotencyKey }).then(
+      ({ id }) => {
+        draft.finish(id);
+        onSaved(id);
+      },
+      error => isAboutFields(error) && showRefusal(error),
+    );
+  };
+  const save = form.handleSubmit(createVehicle, showFirstError);
 
   const next = async () => {
     if (await form.trigger(step.fields, { shouldFocus: true })) {

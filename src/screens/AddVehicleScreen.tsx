@@ -23,7 +23,7 @@ export function AddVehicleScreen({
 
   return draft ? (
     <Wizard
-      key={draft.attempt}
+      key={draft.id}
       draft={draft}
       onSaved={handleSaved}
       onClose={navigation.goBack}

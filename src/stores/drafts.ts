@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { KeptDraft } from '../types/draft';
+import type { StoredDraft } from '../types/draft';
 
 /** One draft per owner: a user at a dealership. */
 const drafts = createStore(
-  persist<Partial<Record<string, KeptDraft>>>(() => ({}), {
+  persist<Partial<Record<string, StoredDraft>>>(() => ({}), {
     name: 'vehicleDrafts',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
@@ -20,6 +20,8 @@ export async function loadDraft(owner: string) {
   return drafts.getState()[owner];
 }
 
-/** Without a draft, deletes the owner's. */
-export const keepDraft = (owner: string, draft?: KeptDraft) =>
+export const storeDraft = (owner: string, draft: StoredDraft) =>
   drafts.setState({ [owner]: draft });
+
+export const deleteDraft = (owner: string) =>
+  drafts.setState({ [owner]: undefined });

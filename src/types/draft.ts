@@ -18,7 +18,9 @@ export interface VehicleDraft {
   values: VehicleFormValues;
 }
 
-export interface KeptDraft extends VehicleDraft {
-  /** What its mileage was typed in. */
+export interface StoredDraft extends VehicleDraft {
+  /** Random. Seeds the idempotency key of the create request. */
+  id: string;
+  /** The unit of `values.mileage`. */
   distanceUnit: DistanceUnit;
 }

@@ -1,5 +1,5 @@
 import type { DistanceUnit } from '@lotlight/domain/account';
-import { SPEC_KEYS } from '@lotlight/domain/vehicle';
+import { SPEC_KEYS, type NewVehicle } from '@lotlight/domain/vehicle';
 import { modelYear } from '@lotlight/domain/vin';
 import {
   openChoices,
@@ -8,8 +8,10 @@ import {
   type VinOption,
 } from '@lotlight/domain/vinSpecs';
 import { makesForVin } from '@lotlight/domain/wmi';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { KeptDraft, VehicleDraft, VinLookup } from '../types/draft';
+import type { StoredDraft, VehicleDraft, VinLookup } from '../types/draft';
 import {
   EMPTY_VEHICLE_FORM,
   specsToForm,
@@ -63,15 +65,22 @@ export function draftFor(vin: string): VehicleDraft {
   };
 }
 
-/** If the dealership has changed its unit, the mileage is asked for again. */
-export const inUnit = (kept: KeptDraft, unit: DistanceUnit): VehicleDraft =>
-  kept.distanceUnit === unit
-    ? kept
+/** Clears the mileage, and returns to its step, if it was not entered in `unit`. */
+export const applyDistanceUnit = (
+  draft: StoredDraft,
+  unit: DistanceUnit,
+): VehicleDraft =>
+  draft.distanceUnit === unit
+    ? draft
     : {
-        ...kept,
-        step: Math.min(kept.step, stepHolding('mileage')),
-        values: { ...kept.values, mileage: '' },
+        ...draft,
+        step: Math.min(draft.step, stepHolding('mileage')),
+        values: { ...draft.values, mileage: '' },
       };
+
+/** Stable across restarts, so a retry after a lost response creates no duplicate. */
+export const deriveIdempotencyKey = (draftId: string, vehicle: NewVehicle) =>
+  bytesToHex(sha256(utf8ToBytes(JSON.stringify([draftId, vehicle]))));
 
 /** Suggestions only where the VIN leaves a question, so that those stand out. */
 export function specChoices(lookup: VinLookup, trim: string): SpecChoices {

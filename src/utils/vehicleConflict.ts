@@ -13,6 +13,7 @@ import { fieldLabels, saleText } from '../constants/text/vehicleForm';
 import { statusLabels } from '../constants/text/vehicles';
 import { ApiError } from '../services/http/ApiError';
 import { choose } from '../stores/dialog';
+import { formatAskingPrice } from './askingPrice';
 import type { DealershipFormat } from './dealershipFormat';
 import { isSaleField, SALE_FIELDS, type EditFormValues } from './vehicleEdit';
 
@@ -61,7 +62,7 @@ export const tellOfEarlierSale = (
     cancelLabel: saleText.understood,
   });
 
-function inWords(
+function formatField(
   car: Vehicle,
   field: Exclude<ChangeKey, 'specs'>,
   format: DealershipFormat,
@@ -72,7 +73,7 @@ function inWords(
         ? saleText.soldOn(...saleFacts(car, format))
         : statusLabels[car.status];
     case 'priceCents':
-      return format.money(car.priceCents);
+      return formatAskingPrice(car.priceCents, format);
     case 'mileage':
       return format.distance(car.mileage);
     case 'inStockOn':
@@ -99,8 +100,8 @@ export function disputesOver(
   return [
     ...[...new Set(fields)].map(field => ({
       label: fieldLabels[field],
-      theirs: inWords(theirs, field, format),
-      yours: inWords(yours, field, format),
+      theirs: formatField(theirs, field, format),
+      yours: formatField(yours, field, format),
       paths: field === 'status' ? SALE_FIELDS : [field],
     })),
     ...differingSpecs(seen.specs, contested.specs).map(spec => ({

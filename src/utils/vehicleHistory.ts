@@ -1,10 +1,7 @@
 import type { VehicleEvent } from '@lotlight/domain/vehicle';
 import { fieldLabels } from '../constants/text/vehicleForm';
-import {
-  historyText,
-  statusLabels,
-  vehicleText,
-} from '../constants/text/vehicles';
+import { historyText, statusLabels } from '../constants/text/vehicles';
+import { formatAskingPrice } from './askingPrice';
 import type { DealershipFormat } from './dealershipFormat';
 
 const labels: Record<string, string> = fieldLabels;
@@ -16,8 +13,7 @@ export function describeEvent(
 ): { title: string; detail?: string } {
   const from = event.fromValue ?? 0;
   const to = event.toValue ?? 0;
-  const price = (cents: number) =>
-    cents ? format.money(cents) : vehicleText.noPrice;
+  const formatPrice = (cents: number) => formatAskingPrice(cents, format);
   const sale = event.soldAt
     ? historyText.saleOf(
         format.money(event.soldPriceCents ?? 0),
@@ -29,14 +25,14 @@ export function describeEvent(
     case 'created':
       return {
         title: historyText.created,
-        detail: sale ? historyText.soldAlready(sale) : price(to),
+        detail: sale ? historyText.soldAlready(sale) : formatPrice(to),
       };
     case 'price': {
       const moved =
         to < from ? historyText.priceLowered : historyText.priceRaised;
       return {
         title: from && to ? moved : historyText.priceChanged,
-        detail: historyText.change(price(from), price(to)),
+        detail: historyText.change(formatPrice(from), formatPrice(to)),
       };
     }
     case 'mileage':

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { wizardText } from '../../constants/text/wizard';
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { formatAskingPrice } from '../../utils/askingPrice';
 import { joinKnown } from '../../utils/draft';
 import {
   vehicleFormSchema,
@@ -13,10 +14,10 @@ import { Card } from '../Card';
 
 const listingSchema = vehicleFormSchema.omit({ description: true });
 
-/** A last look at what the earlier steps were given. */
+/** Summarizes the values of the earlier steps. */
 export function ListingSummary() {
   const { getValues } = useFormContext<VehicleFormValues>();
-  const { money, distance } = useFormat();
+  const format = useFormat();
   const { data: car } = listingSchema.safeParse(getValues());
   if (!car) {
     return null;
@@ -34,9 +35,11 @@ export function ListingSummary() {
     <Card style={styles.card}>
       <AppText variant="kicker">{wizardText.summary}</AppText>
       <View style={styles.figures}>
-        <AppText variant="figure">{money(car.priceCents)}</AppText>
+        <AppText variant="figure">
+          {formatAskingPrice(car.priceCents, format)}
+        </AppText>
         <AppText variant="mono" color="textSecondary">
-          {distance(car.mileage)}
+          {format.distance(car.mileage)}
         </AppText>
       </View>
       <AppText variant="caption" color="textSecondary">

@@ -27,7 +27,7 @@ export function Wizard({ draft, onSaved, onClose }: WizardProps) {
   useAndroidBack(useIsFocused() && index > 0, wizard.back);
 
   const [justResumed, setJustResumed] = useState(draft.resumed);
-  if (justResumed && index !== draft.start.step) {
+  if (justResumed && index !== draft.initial.step) {
     setJustResumed(false);
   }
 

@@ -135,3 +135,40 @@ it("asks for a draft's mileage again after a change of unit", async () => {
   expect(await screen.findByLabelText('Mileage')).toHaveDisplayValue('');
   expect(screen.getByLabelText('Price')).toHaveDisplayValue(/19,500/);
 });
+
+const getCreateKeys = fake =>
+  fake.requests
+    .filter(({ line }) => line === 'POST /vehicles')
+    .map(({ headers }) => headers['Idempotency-Key']);
+
+async function failFirstSave() {
+  const { fake } = await openWizard();
+  await decode();
+  await reachDescription();
+  fake.fail('network', { matching: /^POST \/vehicles$/, times: 1 });
+  await press('Save vehicle');
+  return fake;
+}
+
+it('reuses the idempotency key when a reopened draft is saved again', async () => {
+  const fake = await failFirstSave();
+  await press('Close');
+  await press('New vehicle');
+  await press('Save vehicle');
+  const [firstKey] = getCreateKeys(fake);
+  expect(getCreateKeys(fake)).toEqual([firstKey, firstKey]);
+});
+
+it('uses a new idempotency key when the draft changed after a failed save', async () => {
+  const fake = await failFirstSave();
+  await type('Description', 'Two keys.');
+  await press('Save vehicle');
+  expect(new Set(getCreateKeys(fake)).size).toBe(2);
+});
+
+it('summarizes a price of 0 as "No price"', async () => {
+  await openWizard();
+  await decode();
+  await reachDescription({ Price: '0' });
+  expect(screen.getByText('No price')).toBeOnTheScreen();
+});
