@@ -1,5 +1,5 @@
 import type { Vehicle } from '@lotlight/domain/vehicle';
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutationState, useQueryClient } from '@tanstack/react-query';
 import type { PhotoFile } from '../services/device';
 import { deletePhoto, orderPhotos } from '../services/photos';
 import { addUnsent, dropUnsent } from '../stores/unsentPhotos';
@@ -9,7 +9,9 @@ import { useUnsentAlbum } from './useUnsentAlbum';
 import { storeVehicle } from './useVehicles';
 import { useWrite } from './useWrite';
 
-/** A saved car's photos together with those on their way to it. */
+const DELETE_KEY = ['deletePhoto'];
+
+/** A vehicle's saved photos merged with its pending uploads. */
 export function useVehiclePhotos(
   vehicleId: string,
   savedPaths: readonly string[],
@@ -17,22 +19,27 @@ export function useVehiclePhotos(
   const api = useApi();
   const queryClient = useQueryClient();
   const { album, unsent } = useUnsentAlbum(vehicleId);
-  const oneAtATime = {
+  const serialOptions = {
     scope: { id: `photos of ${vehicleId}` },
     onSuccess: (vehicle: Vehicle) => storeVehicle(queryClient, vehicle),
   };
   const ordering = useWrite({
-    ...oneAtATime,
+    ...serialOptions,
     send: (paths: string[]) => orderPhotos(api, vehicleId, paths),
   });
   const deleting = useWrite({
-    ...oneAtATime,
+    ...serialOptions,
+    mutationKey: DELETE_KEY,
     send: (path: string) => deletePhoto(api, path),
   });
+  const pendingDeletes = useMutationState({
+    filters: { mutationKey: DELETE_KEY, status: 'pending' },
+    select: mutation => mutation.state.variables,
+  });
 
-  // A change shows at once, and undoes itself if the server refuses it.
+  // Optimistic: a failed mutation is no longer pending, which reverts its change.
   const paths = (ordering.isPending ? ordering.variables : savedPaths).filter(
-    path => !(deleting.isPending && deleting.variables === path),
+    path => !pendingDeletes.includes(path),
   );
 
   return {

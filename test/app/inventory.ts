@@ -7,8 +7,10 @@ import {
 import { createFakeApi } from '../fakeApi';
 import { renderApp } from './renderApp';
 
-export const press = async (name, role = 'button') =>
+/** Does not await the handler, which may be waiting for a dialog. */
+export async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+}
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -20,7 +20,7 @@ import { PhotoTile } from './PhotoTile';
 
 interface PhotoEditorProps {
   slots: PhotoSlot[];
-  /** Nothing can be added or moved. */
+  /** Offline: no photo can be added or moved, and no saved one deleted. */
   locked?: boolean;
   onAdd: (files: PhotoFile[]) => void;
   onOrder: (slots: PhotoSlot[]) => void;
@@ -57,13 +57,21 @@ export function PhotoEditor({
   const canMove = (slot?: PhotoSlot) =>
     !locked && slot !== undefined && !slot.unsent?.vehicleId;
 
+  const canDelete = (slot: PhotoSlot) => !locked || slot.unsent !== undefined;
+  const hint = count > 1 ? photoText.orderHint : photoText.emptyHint;
+
   const handleMove = (from: number, to: number) => {
     onOrder(moveItem(slots, from, to));
     AccessibilityInfo.announceForAccessibility(photoText.moved(to));
   };
 
-  const handlePress = ({ id, unsent }: PhotoSlot) =>
-    unsent?.failure ? retryFailed(unsent) : setMenu({ id, open: true });
+  const handlePress = (slot: PhotoSlot) => {
+    if (slot.unsent?.failure) {
+      retryFailed(slot.unsent);
+    } else if (canDelete(slot)) {
+      setMenu({ id: slot.id, open: true });
+    }
+  };
 
   const handleDelete = async (slot: PhotoSlot) => {
     if (await confirmDelete()) {
@@ -83,7 +91,7 @@ export function PhotoEditor({
             index={index}
             count={count}
             onPress={() => handlePress(slot)}
-            onDelete={() => handleDelete(slot)}
+            onDelete={canDelete(slot) ? () => handleDelete(slot) : undefined}
           />
         )}
         lastTile={
@@ -99,8 +107,7 @@ export function PhotoEditor({
         }
       />
       <AppText variant="caption" color="textSecondary">
-        {photoText.count(count)}.{' '}
-        {count > 1 ? photoText.orderHint : photoText.emptyHint}
+        {photoText.count(count)}. {locked ? photoText.offlineHint : hint}
       </AppText>
       {failure && <Notice message={photoText.notUploaded(failure)} />}
       {library.status === 'denied' && (

@@ -37,7 +37,7 @@ export function PhotoMenu({
   return (
     <OptionSheet
       visible={visible}
-      title={photoText.place(index, count)}
+      title={photoText.position(index, count)}
       options={options}
       onSelect={choice => (choice === 'delete' ? onDelete() : onMove(choice))}
       onClose={onClose}

@@ -12,20 +12,24 @@ import { VehiclePhoto } from './VehiclePhoto';
 
 const TALLEST_SHARE_OF_WINDOW = 0.48;
 const FADE = [colors.clear, colors.page];
+/** Keeps the status bar's white text readable on a bright sky. */
+const STATUS_BAR_SCRIM = [colors.scrim, colors.clear];
 
 interface PhotoPagerProps {
   paths: readonly string[];
   title: string;
+  /** The height of the status bar, if the pager extends under it. */
+  topInset?: number;
 }
 
 /** A vehicle's photos from edge to edge. A tap opens the zoom viewer. */
-export function PhotoPager({ paths, title }: PhotoPagerProps) {
+export function PhotoPager({ paths, title, topInset = 0 }: PhotoPagerProps) {
   const { Gradient } = useDevice();
   const maxHeight = useWindowDimensions().height * TALLEST_SHARE_OF_WINDOW;
-  const [wantedIndex, setIndex] = useState(0);
+  const [selectedIndex, setIndex] = useState(0);
   const [enlarged, setEnlarged] = useState(false);
   const count = paths.length;
-  const index = Math.min(wantedIndex, count - 1);
+  const index = Math.min(selectedIndex, count - 1);
   const paging = { paths, index, onIndexChange: setIndex };
 
   const renderSlide = (path: string, at: number) => (
@@ -48,7 +52,7 @@ export function PhotoPager({ paths, title }: PhotoPagerProps) {
   );
 
   return (
-    <View style={[styles.pager, { maxHeight }]}>
+    <View style={[styles.pager, { maxHeight, paddingTop: topInset }]}>
       <View style={count > 0 ? styles.photoShape : styles.emptyShape} />
       <View style={StyleSheet.absoluteFill}>
         {count > 0 ? (
@@ -57,6 +61,12 @@ export function PhotoPager({ paths, title }: PhotoPagerProps) {
           <VehiclePhoto path={null} style={styles.fill} />
         )}
       </View>
+      {topInset > 0 && (
+        <Gradient
+          colors={STATUS_BAR_SCRIM}
+          style={[styles.scrim, { height: 2 * topInset }]}
+        />
+      )}
       <Gradient colors={FADE} style={styles.fade}>
         {count > 1 && <PagePills index={index} count={count} />}
         {count === 0 && <AppText variant="kicker">{photoText.none}</AppText>}
@@ -78,6 +88,7 @@ const styles = StyleSheet.create({
   photoShape: { width: '100%', aspectRatio: 6 / 5 },
   emptyShape: { width: '100%', aspectRatio: 8 / 5 },
   fill: { flex: 1 },
+  scrim: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
   fade: {
     position: 'absolute',
     bottom: 0,

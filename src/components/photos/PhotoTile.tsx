@@ -16,7 +16,8 @@ interface PhotoTileProps {
   index: number;
   count: number;
   onPress: () => void;
-  onDelete: () => void;
+  /** Without it, the tile has no delete button. */
+  onDelete?: () => void;
 }
 
 /** With a long-press handler, the hold that starts a drag does not end as a tap. */
@@ -32,11 +33,11 @@ export function PhotoTile({
   const status =
     unsent?.vehicleId &&
     (unsent.failure ? photoText.failed : photoText.uploading);
-  const place = photoText.place(index, count);
+  const label = photoText.position(index, count);
   return (
     <>
       <Touchable
-        aria-label={status ? `${place}, ${status}` : place}
+        aria-label={status ? `${label}, ${status}` : label}
         onPress={onPress}
         delayLongPress={HOLD_MS}
         onLongPress={leaveToDrag}
@@ -57,13 +58,15 @@ export function PhotoTile({
           )
         )}
       </Touchable>
-      <IconButton
-        icon={X}
-        label={photoText.deleteAt(index)}
-        variant="overlay"
-        onPress={onDelete}
-        style={styles.delete}
-      />
+      {onDelete && (
+        <IconButton
+          icon={X}
+          label={photoText.deleteAt(index)}
+          variant="overlay"
+          onPress={onDelete}
+          style={styles.delete}
+        />
+      )}
     </>
   );
 }

@@ -34,7 +34,7 @@ export function PhotoViewer({
   // A drag on a zoomed photo pans it, and must not turn the page.
   const [zoomed, setZoomed] = useState(false);
   const current = useRef<ZoomableRef>(null);
-  useAnnouncement(photoText.place(index, paths.length));
+  useAnnouncement(photoText.position(index, paths.length));
 
   const handleIndexChange = (next: number) => {
     current.current?.reset();

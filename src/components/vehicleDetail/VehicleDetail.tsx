@@ -34,6 +34,7 @@ export function VehicleDetail({ vehicleId, inPane }: VehicleDetailProps) {
   const listed = useListedVehicle(vehicleId);
   const canEdit = usePermission('editVehicles');
   const { top } = useSafeAreaInsets();
+  const topInset = inPane ? 0 : top;
   const paddingBottom = useBottomInset();
   const scrolled = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event =>
@@ -69,6 +70,7 @@ export function VehicleDetail({ vehicleId, inPane }: VehicleDetailProps) {
           <PhotoPager
             paths={vehicle?.photoPaths ?? cover}
             title={vehicleTitle(summary)}
+            topInset={topInset}
           />
         </View>
         <View style={styles.sections}>
@@ -76,11 +78,7 @@ export function VehicleDetail({ vehicleId, inPane }: VehicleDetailProps) {
         </View>
       </Animated.ScrollView>
       <Animated.View
-        style={[
-          styles.bar,
-          { height: BAR_HEIGHT + (inPane ? 0 : top) },
-          barGround,
-        ]}
+        style={[styles.bar, { height: BAR_HEIGHT + topInset }, barGround]}
       />
       {canEdit && (
         <VehicleActions

@@ -6,6 +6,7 @@ import { vehicleText } from '../../constants/text/vehicles';
 import { useDaysOnLot } from '../../hooks/useDaysOnLot';
 import { useFormat } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
+import { useUnsentAlbum } from '../../hooks/useUnsentAlbum';
 import { useVehicle } from '../../hooks/useVehicles';
 import { describeError, isUnreachable } from '../../services/http/ApiError';
 import { Notice } from '../Notice';
@@ -25,8 +26,11 @@ export function VehicleSections({ summary }: { summary: VehicleSummary }) {
   const { distance } = useFormat();
   const days = useDaysOnLot(summary);
   const removed = Boolean(vehicle?.removedAt);
-  // A car without photos needs them first. Decided once, so that nothing jumps.
-  const [photosFirst] = useState(summary.coverPath === null);
+  const { unsent } = useUnsentAlbum(summary.id);
+  // Missing or unsent photos need attention. Fixed at mount, to avoid a layout shift.
+  const [photosFirst] = useState(
+    summary.coverPath === null || unsent.length > 0,
+  );
   const photos = vehicle && !removed && permissions.managePhotos && (
     <Section title={vehicleText.photos}>
       <VehiclePhotoEditor vehicleId={vehicle.id} paths={vehicle.photoPaths} />

@@ -4,7 +4,7 @@ const MOST = LIMITS.photosPerVehicle;
 
 export const photoText = {
   none: 'No photos yet',
-  place: (index: number, count: number) => `Photo ${index + 1} of ${count}`,
+  position: (index: number, count: number) => `Photo ${index + 1} of ${count}`,
   fraction: (index: number, count: number) => `${index + 1} / ${count}`,
   enlarge: (index: number, count: number) =>
     `Enlarge photo ${index + 1} of ${count}`,
@@ -19,6 +19,7 @@ export const photoText = {
   count: (count: number) => `${count} of ${MOST} photos`,
   emptyHint: 'The first photo is the cover.',
   orderHint: 'Hold and drag to reorder, or tap a photo.',
+  offlineHint: 'They can be changed once you’re back online.',
   cover: 'Cover',
   makeCover: 'Make it the cover',
   moveEarlier: 'Move earlier',
