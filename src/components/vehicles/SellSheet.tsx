@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { clockIn } from '@lotlight/domain/calendar';
 import type { VehicleSummary } from '@lotlight/domain/vehicle';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 import { saleText } from '../../constants/text/vehicleForm';
 import { statusLabels } from '../../constants/text/vehicles';
 import { useFormat } from '../../hooks/useFormat';
 import { useMembership } from '../../hooks/useMembership';
 import { useUpdateVehicle } from '../../hooks/useVehicles';
+import { confirm } from '../../stores/dialog';
 import { toast } from '../../utils/toast';
 import { contestedIn, tellOfEarlierSale } from '../../utils/vehicleConflict';
 import { saleInstant } from '../../utils/vehicleEdit';
@@ -22,25 +24,41 @@ import { SaleFields } from '../vehicleForm/SaleFields';
 import { SaveButton } from '../vehicleForm/SaveButton';
 import { VehicleRow } from './VehicleRow';
 
-interface SaleFormProps {
+export interface SellSheetProps {
+  visible: boolean;
   vehicle: VehicleSummary;
   onClose: () => void;
   onSold?: () => void;
 }
 
-export interface SellSheetProps extends SaleFormProps {
-  visible: boolean;
+interface SaleFormHandle {
+  isDirty: () => boolean;
+}
+
+interface SaleFormProps extends Omit<SellSheetProps, 'visible'> {
+  ref: Ref<SaleFormHandle>;
 }
 
 export function SellSheet({ visible, ...sale }: SellSheetProps) {
+  const saleForm = useRef<SaleFormHandle>(null);
+
+  const handleDismiss = async () => {
+    if (
+      !saleForm.current?.isDirty() ||
+      (await confirm({ ...saleText.discard, destructive: true }))
+    ) {
+      sale.onClose();
+    }
+  };
+
   return (
-    <Sheet visible={visible} title={saleText.title} onClose={sale.onClose}>
-      <SaleForm {...sale} />
+    <Sheet visible={visible} title={saleText.title} onClose={handleDismiss}>
+      <SaleForm ref={saleForm} {...sale} />
     </Sheet>
   );
 }
 
-function SaleForm({ vehicle, onClose, onSold }: SaleFormProps) {
+function SaleForm({ vehicle, onClose, onSold, ref }: SaleFormProps) {
   const format = useFormat();
   const { timeZone } = useMembership().dealership;
   // Never "sold", which the server would take for a correction of that sale.
@@ -55,6 +73,9 @@ function SaleForm({ vehicle, onClose, onSold }: SaleFormProps) {
       soldAt: '',
     },
   });
+  useImperativeHandle(ref, () => ({
+    isDirty: () => !shallow(form.getValues(), form.formState.defaultValues),
+  }));
 
   const update = useUpdateVehicle(vehicle.id, {
     quiet: error => {

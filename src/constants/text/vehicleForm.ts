@@ -92,4 +92,10 @@ export const saleText = {
   statusChanged: (status: string) =>
     `Someone just marked this vehicle as ${status.toLowerCase()}. Confirm again to sell it anyway.`,
   understood: 'Got it',
+  discard: {
+    title: 'Discard this sale?',
+    message: 'The vehicle won’t be marked as sold.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
 } as const;

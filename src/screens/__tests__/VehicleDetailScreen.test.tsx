@@ -86,3 +86,21 @@ test('a seller learns that the car just went pending, and may go on', async () =
   );
   expect(await screen.findByText('Marked sold')).toBeVisible();
 });
+
+test('closing the sale sheet asks before it drops a typed price', async () => {
+  await openVehicle();
+  await press('Mark as sold');
+  await type('Sold price', '19,500');
+  await press('Close');
+  await press('Keep editing');
+  expect(await screen.findByLabelText('Sold price')).toHaveDisplayValue(
+    '19,500',
+  );
+});
+
+test('an unchanged sale sheet closes without a confirmation', async () => {
+  await openVehicle();
+  await press('Mark as sold');
+  await press('Close');
+  expect(await screen.findByRole('button', { name: 'Edit' })).toBeVisible();
+});
