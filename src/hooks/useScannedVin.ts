@@ -6,33 +6,40 @@ import { choose } from '../stores/dialog';
 import { usePermission } from './usePermission';
 import { useFindByVin } from './useVehicles';
 
-interface ScanOutcomes {
-  onFound: (vehicle: VehicleSummary) => void;
-  /** The server could not say. The VIN is handed back, so the scan is not lost. */
-  onUnanswered: (vin: string) => void;
-}
-
-/** A car in stock opens; a new one offers the wizard to those who may add it. */
-export function useScannedVin({ onFound, onUnanswered }: ScanOutcomes) {
+/** Returns a lookup that calls `onFound`, or offers the wizard for an unknown VIN. */
+export function useScannedVin(onFound: (vehicle: VehicleSummary) => void) {
   const navigation = useNavigation();
   const findByVin = useFindByVin();
   const canAdd = usePermission('editVehicles');
 
-  async function offerToAdd(vin: string) {
-    const wanted = await choose({
+  async function offerWizard(vin: string) {
+    const accepted = await choose({
       title: inventoryText.unknownVinTitle,
       message: inventoryText.unknownVin(vin),
       choices: canAdd ? [{ value: true, label: inventoryText.addScanned }] : [],
       cancelLabel: commonText.close,
     });
-    if (wanted) {
+    if (accepted) {
       navigation.navigate('AddVehicle', { vin });
     }
   }
 
-  return (vin: string) =>
-    findByVin(vin).then(
-      vehicle => (vehicle ? onFound(vehicle) : offerToAdd(vin)),
-      () => onUnanswered(vin),
-    );
+  return async function lookUpVin(vin: string) {
+    let vehicle;
+    try {
+      vehicle = await findByVin(vin);
+    } catch {
+      // The list searches for the same VIN, and shows its own result or error.
+      return;
+    }
+    // A slow response must not interrupt another screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (vehicle) {
+      onFound(vehicle);
+    } else {
+      await offerWizard(vin);
+    }
+  };
 }

@@ -20,14 +20,13 @@ export function InventoryBrowser(list: InventoryBrowserProps) {
   const { filter, changeFilter } = useInventoryFilter();
   const [scanning, setScanning] = useState(false);
   const handleSearch = (q: string) => changeFilter({ q });
-  const lookUp = useScannedVin({
-    onFound: list.onOpen,
-    onUnanswered: handleSearch,
-  });
+  const lookUpVin = useScannedVin(list.onOpen);
 
   const handleScanned = (vin: string) => {
     setScanning(false);
-    void lookUp(vin);
+    // Shows the scan's result immediately, however slow the lookup is.
+    changeFilter({ q: vin, status: undefined, age: undefined });
+    void lookUpVin(vin);
   };
 
   return (

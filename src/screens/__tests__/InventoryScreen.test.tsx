@@ -165,7 +165,9 @@ test('scanning a new car offers the wizard', async () => {
   await openLot();
   scan('5N1AL0MM9EC526377');
   await press('Add this vehicle');
-  expect(await screen.findByDisplayValue('5N1AL0MM9EC526377')).toBeVisible();
+  expect(await screen.findByLabelText('VIN')).toHaveDisplayValue(
+    '5N1AL0MM9EC526377',
+  );
 });
 
 test('a salesperson who scans a new car is only told so', async () => {
@@ -173,4 +175,14 @@ test('a salesperson who scans a new car is only told so', async () => {
   scan('5N1AL0MM9EC526377');
   expect(await screen.findByText('Not in inventory')).toBeVisible();
   expect(screen.queryByText('Add this vehicle')).toBeNull();
+});
+
+test('a scanned VIN shows in the search box before the server responds', async () => {
+  const { fake } = await openLot();
+  fake.delayMs = 200;
+  scan('5N1AL0MM9EC526377');
+  expect(screen.getByLabelText('Search inventory')).toHaveDisplayValue(
+    '5N1AL0MM9EC526377',
+  );
+  await screen.findByText('Not in inventory');
 });

@@ -9,16 +9,19 @@ import { AppState } from 'react-native';
 import { createTestDevice } from '../../../../test/device/testDevice';
 import { shootLabel } from '../../../../test/pictures/vinLabel';
 import { DeviceProvider, greyFrame } from '../../../services/device';
+import { OverlayHost } from '../../OverlayHost';
 import { VinScanner } from '../VinScanner';
 
 const VIN = '1C4RDJDG2KC812376';
 
-function open(script) {
+function renderScanner(script) {
   const device = createTestDevice(script);
   const onScanned = jest.fn();
   render(
     <DeviceProvider device={device}>
-      <VinScanner visible onScanned={onScanned} onClose={jest.fn()} />
+      <OverlayHost>
+        <VinScanner visible onScanned={onScanned} onClose={jest.fn()} />
+      </OverlayHost>
     </DeviceProvider>,
   );
   return { device, onScanned };
@@ -26,7 +29,7 @@ function open(script) {
 
 it('keeps looking past a bad frame until it sees a VIN', async () => {
   const { pixels, ...size } = await shootLabel(VIN);
-  const { device, onScanned } = open({ frame: null });
+  const { device, onScanned } = renderScanner({ frame: null });
   fireEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
   expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
 
@@ -35,7 +38,7 @@ it('keeps looking past a bad frame until it sees a VIN', async () => {
 });
 
 it('explains a denial, links to the settings, and starts once allowed there', async () => {
-  const { device } = open({ cameraAllowed: false });
+  const { device } = renderScanner({ cameraAllowed: false });
   expect(
     await screen.findByText(/needs the camera to read VIN/),
   ).toBeOnTheScreen();
@@ -50,7 +53,7 @@ it('explains a denial, links to the settings, and starts once allowed there', as
 });
 
 it('offers another try when the camera does not start', async () => {
-  const { device } = open({ hasCamera: false });
+  const { device } = renderScanner({ hasCamera: false });
   const retry = await screen.findByRole('button', { name: 'Try again' });
   device.script.hasCamera = true;
   fireEvent.press(retry);
