@@ -6,23 +6,23 @@ import { continueWith, lotCovers, searchLot, withoutTwins } from '../utils/lot';
 import { useFormat } from './useFormat';
 import { useLot, useVehiclePages } from './useVehicles';
 
-const TYPING_PAUSE_MS = 200;
+const DEBOUNCE_MS = 200;
 
 export type VehicleSearch = ReturnType<typeof useVehicleSearch>;
 
-/** Answers at once from the kept lot; the server's answer then takes over. */
+/** Returns matches from the cached lot until the server's pages replace them. */
 export function useVehicleSearch({
-  q: typed,
+  q: rawQuery,
   status,
   age,
   sort,
 }: VehicleFilter) {
-  const q = typed?.trim() || undefined;
+  const q = rawQuery?.trim() || undefined;
   const filter = useMemo(
     () => ({ q, status, age, sort }),
     [q, status, age, sort],
   );
-  const [pausedAt] = useDebounce(q, TYPING_PAUSE_MS);
+  const [debouncedQuery] = useDebounce(q, DEBOUNCE_MS);
   const today = useFormat().today();
   const { data: lot, refetch: refetchLot } = useLot();
   const {
@@ -33,42 +33,44 @@ export function useVehicleSearch({
     isFetchNextPageError,
     fetchNextPage,
     refetch,
-  } = useVehiclePages(filter, today, q === pausedAt);
+  } = useVehiclePages(filter, today, q === debouncedQuery);
 
   const isCovered = lot !== undefined && lotCovers(lot, filter);
-  const kept = useMemo(
+  const cachedRows = useMemo(
     () => (lot ? searchLot(lot, filter, today) : []),
     [lot, filter, today],
   );
-  const served = useMemo(
+  const serverRows = useMemo(
     () => data && withoutTwins(data.pages.flatMap(page => page.items)),
     [data],
   );
+  // After a failed request, an incomplete cache is better than no further rows.
+  const appendsCachedRows = hasNextPage && (isCovered || error !== null);
   const rows = useMemo(
     () =>
-      served && isCovered && hasNextPage
-        ? continueWith(served, kept, filter)
-        : (served ?? kept),
-    [served, kept, filter, isCovered, hasNextPage],
+      serverRows && appendsCachedRows
+        ? continueWith(serverRows, cachedRows, filter)
+        : (serverRows ?? cachedRows),
+    [serverRows, cachedRows, filter, appendsCachedRows],
   );
 
-  const lotIsBehind =
+  const isLotStale =
     isCovered &&
-    (rows.length !== kept.length ||
-      rows.some((car, index) => !shallow(car, kept[index])));
+    (rows.length !== cachedRows.length ||
+      rows.some((car, index) => !shallow(car, cachedRows[index])));
   useEffect(() => {
-    if (lotIsBehind) {
+    if (isLotStale) {
       void refetchLot({ cancelRefetch: false });
     }
-  }, [lotIsBehind, refetchLot]);
+  }, [isLotStale, refetchLot]);
 
-  const isComplete = isCovered || (served !== undefined && !hasNextPage);
+  const isComplete = isCovered || (serverRows !== undefined && !hasNextPage);
 
-  // A list asks for more only once, perhaps while its pages are being read again.
-  const [wantedCursor, setWantedCursor] = useState<string | null>();
+  // `onEndReached` fires once, possibly during a refetch, so its request is stored.
+  const [requestedCursor, setRequestedCursor] = useState<string | null>();
   const nextCursor = isComplete ? null : data?.pages.at(-1)?.nextCursor;
   const shouldLoadMore =
-    nextCursor && nextCursor === wantedCursor && !isFetching && !error;
+    nextCursor && nextCursor === requestedCursor && !isFetching && !error;
   useEffect(() => {
     if (shouldLoadMore) {
       void fetchNextPage();
@@ -79,9 +81,10 @@ export function useVehicleSearch({
     rows,
     /** False while the server has, or may have, further matches. */
     isComplete,
-    /** Why those could not be loaded. */
+    isFetching,
+    /** Why further matches could not be loaded. */
     error: isComplete || isFetching ? null : error,
-    loadMore: () => setWantedCursor(nextCursor),
+    loadMore: () => setRequestedCursor(nextCursor),
     retry: () => (isFetchNextPageError ? fetchNextPage() : refetch()),
   };
 }

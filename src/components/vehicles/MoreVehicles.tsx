@@ -7,11 +7,11 @@ import { FailedState } from '../FailedState';
 import { Notice } from '../Notice';
 import { Skeleton } from '../Skeleton';
 
-const SCREENFUL = 4;
+const INITIAL_SKELETON_COUNT = 4;
 
-/** Stands for the rows that the server has yet to send, or could not. */
+/** The list's footer: a skeleton while rows load, or their error. */
 export function MoreVehicles({ search }: { search: VehicleSearch }) {
-  const { rows, isComplete, error, retry } = search;
+  const { rows, isComplete, isFetching, error, retry } = search;
   if (isComplete) {
     return null;
   }
@@ -26,6 +26,10 @@ export function MoreVehicles({ search }: { search: VehicleSearch }) {
       />
     );
   }
+  // An idle skeleton would animate off screen for as long as the list is mounted.
+  if (rows.length > 0 && !isFetching) {
+    return null;
+  }
   return (
     <View
       accessible
@@ -33,16 +37,23 @@ export function MoreVehicles({ search }: { search: VehicleSearch }) {
       aria-label={commonText.loading}
       style={styles.rows}
     >
-      {Array.from({ length: rows.length === 0 ? SCREENFUL : 1 }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <Skeleton width={sizes.rowPhoto} height={sizes.rowPhoto} radius={0} />
-          <View style={styles.words}>
-            <Skeleton width="80%" />
-            <Skeleton width="55%" height={space.md} />
-            <Skeleton width="40%" height={space.gutter} />
+      {Array.from(
+        { length: rows.length === 0 ? INITIAL_SKELETON_COUNT : 1 },
+        (_, index) => (
+          <View key={index} style={styles.row}>
+            <Skeleton
+              width={sizes.rowPhoto}
+              height={sizes.rowPhoto}
+              radius={0}
+            />
+            <View style={styles.words}>
+              <Skeleton width="80%" />
+              <Skeleton width="55%" height={space.md} />
+              <Skeleton width="40%" height={space.gutter} />
+            </View>
           </View>
-        </View>
-      ))}
+        ),
+      )}
     </View>
   );
 }

@@ -1,5 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { shiftDay, todayIn } from '@lotlight/domain/calendar';
 import { Refusal } from '@lotlight/domain/errors';
@@ -126,21 +132,6 @@ test('a lot too large to keep is searched on the server, and a failure is not "n
   await expectListed([F150]);
 });
 
-test('reaching the end while the list is being read again still loads more', async () => {
-  const { fake } = await openInventory(Array(LIMITS.largestPage + 1).fill({}));
-  const list = () => screen.UNSAFE_getByType(FlashList);
-  await screen.findByText('501 vehicles');
-  await waitFor(() =>
-    expect(list().props.data.length).toBeLessThan(LIMITS.largestPage),
-  );
-  const loaded = list().props.data.length;
-
-  fake.delayMs = 300;
-  await act(async () => pull());
-  fireEvent(list(), 'endReached');
-  await waitFor(() => expect(list().props.data.length).toBeGreaterThan(loaded));
-});
-
 test('a keystroke renders no row that stays, even when the server answers', async () => {
   const { colleague } = await openLot();
   const rendered = jest.spyOn(price, 'VehiclePrice');
@@ -185,4 +176,41 @@ test('a scanned VIN shows in the search box before the server responds', async (
     '5N1AL0MM9EC526377',
   );
   await screen.findByText('Not in inventory');
+});
+
+describe('a lot larger than the device cache', () => {
+  const getRowCount = () =>
+    screen.UNSAFE_getByType(FlashList).props.data.length;
+
+  async function loadFirstPage() {
+    const { fake } = await openInventory(
+      Array(LIMITS.largestPage + 1).fill({}),
+    );
+    await screen.findByText('501 vehicles');
+    await waitFor(() => expect(getRowCount()).toBeLessThan(LIMITS.largestPage));
+    return fake;
+  }
+
+  test('loads the next page when the end is reached during a refetch', async () => {
+    const fake = await loadFirstPage();
+    const initialRowCount = getRowCount();
+    fake.delayMs = 300;
+    await act(async () => pull());
+    fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+    await waitFor(() => expect(getRowCount()).toBeGreaterThan(initialRowCount));
+  });
+
+  test('lists the cached vehicles when the next page fails', async () => {
+    const fake = await loadFirstPage();
+    fake.fail('network');
+    await setNetwork(false);
+    fireEvent(screen.UNSAFE_getByType(FlashList), 'endReached');
+    await waitFor(() => expect(getRowCount()).toBe(LIMITS.largestPage));
+  });
+
+  test('animates no skeleton while no page is loading', async () => {
+    await loadFirstPage();
+    const list = within(screen.getByTestId('inventory-list'));
+    await waitFor(() => expect(list.queryByRole('progressbar')).toBeNull());
+  });
 });
