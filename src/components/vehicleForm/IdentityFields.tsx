@@ -1,7 +1,7 @@
-import { ALL_MAKES } from '@lotlight/domain/wmi';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import { COMMON_MAKES } from '../../constants/commonMakes';
 import { fieldLabels, vehicleFormText } from '../../constants/text/vehicleForm';
 import type { VehicleFormValues } from '../../utils/vehicleForm';
 import { FormField } from '../FormField';
@@ -9,7 +9,7 @@ import { IconButton } from '../IconButton';
 import { OptionSheet } from '../OptionSheet';
 import { ChoiceField } from './ChoiceField';
 
-const MAKE_OPTIONS = ALL_MAKES.map(make => ({ value: make, label: make }));
+const MAKE_OPTIONS = COMMON_MAKES.map(make => ({ value: make, label: make }));
 
 export interface IdentityFieldsProps {
   /** The makes that the VIN allows. */
@@ -31,11 +31,12 @@ export function IdentityFields({ makes }: IdentityFieldsProps) {
       <ChoiceField
         name="make"
         label={fieldLabels.make}
+        placeholder={vehicleFormText.makePlaceholder}
         choices={makes}
         trailing={
           <IconButton
             icon={ChevronDown}
-            label={vehicleFormText.allMakes}
+            label={vehicleFormText.commonMakes}
             onPress={() => setPicking(true)}
           />
         }

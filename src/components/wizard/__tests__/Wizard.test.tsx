@@ -172,3 +172,11 @@ it('summarizes a price of 0 as "No price"', async () => {
   await reachDescription({ Price: '0' });
   expect(screen.getByText('No price')).toBeOnTheScreen();
 });
+
+it('fills in the make that is picked from the list', async () => {
+  await openWizard();
+  await press('Enter manually');
+  await press('Choose a common make');
+  await press('Land Rover', 'radio');
+  expect(await screen.findByDisplayValue('Land Rover')).toBeOnTheScreen();
+});
