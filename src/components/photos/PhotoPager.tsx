@@ -52,13 +52,22 @@ export function PhotoPager({ paths, title, topInset = 0 }: PhotoPagerProps) {
   );
 
   return (
-    <View style={[styles.pager, { maxHeight, paddingTop: topInset }]}>
-      <View style={count > 0 ? styles.photoShape : styles.emptyShape} />
+    <View style={[styles.pager, { maxHeight }]}>
+      <View
+        style={
+          count > 0
+            ? styles.photoShape
+            : [styles.emptyShape, { marginTop: topInset }]
+        }
+      />
       <View style={StyleSheet.absoluteFill}>
         {count > 0 ? (
           <Slides {...paging} renderSlide={renderSlide} />
         ) : (
-          <VehiclePhoto path={null} style={styles.fill} />
+          <VehiclePhoto
+            path={null}
+            style={[styles.fill, { paddingTop: topInset }]}
+          />
         )}
       </View>
       {topInset > 0 && (
