@@ -12,7 +12,7 @@ import { BY_CURSOR } from '../services/cache/paging';
 import type { Api } from '../services/http/api';
 import * as leads from '../services/leads';
 import type { LeadSelection } from '../types/leads';
-import { isSelected, leadFromRow } from '../utils/leadLists';
+import { flattenLeadPages, isSelected, leadFromRow } from '../utils/leadLists';
 import { pause } from '../utils/pause';
 import { useApi } from './useApi';
 import { useMembership } from './useMembership';
@@ -39,9 +39,9 @@ const listOptions = (api: Api, selection: LeadSelection) =>
 export function useLeadList(selection: LeadSelection) {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery(listOptions(useApi(), selection));
-  const rows =
-    query.data?.pages.flatMap(page => page.items) ??
-    listedLeads(queryClient).filter(lead => isSelected(lead, selection));
+  const rows = query.data
+    ? flattenLeadPages(query.data.pages)
+    : listedLeads(queryClient).filter(lead => isSelected(lead, selection));
   return { query, rows };
 }
 

@@ -43,6 +43,17 @@ export function placeLead(
   });
 }
 
+/** A later page can repeat a lead that has since moved up. The first occurrence wins. */
+export function flattenLeadPages(pages: Page<LeadSummary>[]) {
+  const leadsById = new Map<string, LeadSummary>();
+  for (const lead of pages.flatMap(page => page.items)) {
+    if (!leadsById.has(lead.id)) {
+      leadsById.set(lead.id, lead);
+    }
+  }
+  return [...leadsById.values()];
+}
+
 /** As much of a lead as its row tells, to show until the whole of it arrives. */
 export const leadFromRow = (row: LeadSummary, dealershipId: string): Lead => ({
   ...row,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { latestFirst, placeLead } from '../leadLists';
+import { flattenLeadPages, latestFirst, placeLead } from '../leadLists';
 
 const lead = fc.record({
   id: fc.constantFrom(...'abcdefghij'),
@@ -39,4 +39,12 @@ test('after a change, the loaded pages are still the start of the true list', ()
     ),
     { numRuns: 500 },
   );
+});
+
+test('a lead repeated on a later page keeps its first position', () => {
+  const pages = [
+    { items: [{ id: 'c' }, { id: 'a' }] },
+    { items: [{ id: 'b' }, { id: 'c' }] },
+  ];
+  expect(flattenLeadPages(pages).map(({ id }) => id)).toEqual(['c', 'a', 'b']);
 });
