@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AiConsentRow } from '../components/account/AiConsentRow';
 import { Initials } from '../components/account/Initials';
 import { LeadAlertsRow } from '../components/account/LeadAlertsRow';
+import { PrivacyRow } from '../components/account/PrivacyRow';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { FormLayout } from '../components/FormLayout';
@@ -72,6 +73,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               onPress={() => navigation.navigate('ChangePassword')}
             />
           )}
+          <PrivacyRow />
           <ListRow
             icon={LogOut}
             tone="red"

@@ -13,5 +13,6 @@ export const settingsText = {
     `No more vehicle details from ${dealership} will go to the AI provider until someone agrees again. Saved descriptions stay.`,
   confirmWithdraw: 'Withdraw',
   withdrawn: 'AI consent withdrawn',
+  privacy: 'Privacy',
   version: (version: string) => `Lotlight ${version}`,
 } as const;

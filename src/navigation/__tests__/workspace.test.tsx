@@ -173,3 +173,16 @@ test('a salesperson’s Settings has no AI control, and changes nothing offline'
   expect(screen.getByRole('switch')).toBeChecked();
   expect(sales.user.leadAlerts).toBe(true);
 });
+
+test('Settings opens the server’s privacy notice', async () => {
+  const { device } = await openAs(fake.addMember('sales'));
+  await press('tab', 'Settings');
+  await press('link', 'Privacy');
+  expect(device.openedLinks).toEqual(['https://api.lotlight.test/privacy']);
+});
+
+test('Settings shows the version that the entry point passes', async () => {
+  await openAs(fake.addMember('sales'));
+  await press('tab', 'Settings');
+  expect(await screen.findByText('Lotlight 1.2.3')).toBeOnTheScreen();
+});
