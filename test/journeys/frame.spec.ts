@@ -62,3 +62,18 @@ test('a sheet closes by a drag or a tap outside, and opens again', async ({
   await sheet.click({ position: { x: 100, y: 20 } });
   await expect(sheet).toBeHidden();
 });
+
+test('a lead’s row can be scrolled into view when the keyboard takes half the screen', async ({
+  page,
+  stack,
+}) => {
+  const owner = await stack.addMember('owner');
+  await owner.addLead();
+  await signIn(page, owner.user);
+  await openTab(page, 'Leads');
+  await page.setViewportSize({ width: 320, height: 320 });
+
+  const row = page.getByTestId('lead-row');
+  await row.scrollIntoViewIfNeeded();
+  await expect(row).toBeInViewport({ ratio: 1 });
+});

@@ -67,6 +67,17 @@ test('another owner gets nothing, and the copy is removed', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
+test('a cache saved with another version is discarded', async () => {
+  await load('vehicles', ['CR-V']);
+  await save();
+  const saved = JSON.parse(await AsyncStorage.getItem('queries'));
+  await AsyncStorage.setItem(
+    'queries',
+    JSON.stringify({ ...saved, buster: saved.buster.replace(/^\d+/, '0') }),
+  );
+  expect(await restoredFor('robin')).toEqual({});
+});
+
 test('a save that comes due after leaving writes nothing', async () => {
   await load('vehicles', ['CR-V']);
   await save(false);

@@ -50,6 +50,16 @@ test('dealerships saved for one user are not restored for another', async () => 
   expect(useDealerships.getState()).toEqual(NO_DEALERSHIPS);
 });
 
+test('dealerships saved with another version are discarded', async () => {
+  const saved = JSON.parse(await AsyncStorage.getItem('dealerships'));
+  await AsyncStorage.setItem(
+    'dealerships',
+    JSON.stringify({ ...saved, version: saved.version + 1 }),
+  );
+  await restart();
+  expect(useDealerships.getState()).toEqual(NO_DEALERSHIPS);
+});
+
 test.each(['', '{', 'null', '{"sessionToken":1}'])(
   'a keystore that holds %j starts signed out',
   async stored => {
