@@ -69,12 +69,9 @@ test("a colleague's changes show in the open list", async ({ page, stack }) => {
   await expect(statusChip(page, 'Pending')).toHaveText('Pending1');
 });
 
-test('a lot larger than the device keeps scrolls to its last car', async ({
-  page,
-  stack,
-}) => {
-  const manager = await stack.addMember('manager');
-  const { id: dealershipId, timeZone } = manager.dealership;
+function addCivics(stack, { dealership }, count) {
+  const { id: dealershipId, timeZone } = dealership;
+  const author = { dealershipId, timeZone, userId: null, imported: true };
   const civic = {
     year: 2020,
     make: 'Honda',
@@ -82,15 +79,17 @@ test('a lot larger than the device keeps scrolls to its last car', async ({
     priceCents: 0,
     mileage: 0,
   };
-  await stack.db
+  return stack.db
     .transaction()
-    .execute(trx =>
-      addVehicles(
-        trx,
-        { dealershipId, timeZone, userId: null, imported: true },
-        Array(LIMITS.largestPage).fill(civic),
-      ),
-    );
+    .execute(trx => addVehicles(trx, author, Array(count).fill(civic)));
+}
+
+test('a lot larger than the device cache scrolls to its last vehicle', async ({
+  page,
+  stack,
+}) => {
+  const manager = await stack.addMember('manager');
+  await addCivics(stack, manager, LIMITS.largestPage);
   await manager.addVehicle({ model: 'Element', inStockOn: '2020-01-01' });
   await openInventory(page, manager);
   await expect(statusChip(page, 'All')).toHaveText('All501');
@@ -103,6 +102,26 @@ test('a lot larger than the device keeps scrolls to its last car', async ({
     );
   }).toPass({ intervals: [200] });
   expect(await vehicleRows(page).count()).toBeLessThan(40);
+});
+
+test('the list keeps its scroll position while a vehicle is open', async ({
+  page,
+  stack,
+}) => {
+  const manager = await stack.addMember('manager');
+  await addCivics(stack, manager, 60);
+  await manager.addVehicle({ model: 'Element', inStockOn: '2020-01-01' });
+  await openInventory(page, manager);
+  const lastRow = vehicleRows(page).filter({ hasText: 'Element' });
+  await page.getByTestId('inventory-list').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(lastRow).toBeInViewport({ timeout: 1_000 });
+  }).toPass();
+
+  await openVehicle(page, 'Element');
+  await returnToList(page);
+  await expect(lastRow).toBeInViewport();
 });
 
 test('after a restart with the server gone, the lot and opened cars can be read', async ({
