@@ -6,9 +6,8 @@ import { logAccess } from '../dealerships/accessLog';
 import { announce } from '../live/announce';
 import type { Choices } from './fields';
 import type { FileSource } from './file/readSheets';
-import { inBatches } from './pace';
 import { createDater } from './plan/addition';
-import { addBatch, updateBatch, type Pass } from './plan/batches';
+import { addRows, updateRows, type Pass } from './plan/batches';
 import { matchRows } from './plan/matcher';
 import { lookUpVins } from './plan/vinFacts';
 import { recallChoices, rememberChoices } from './remembered';
@@ -22,8 +21,6 @@ export interface Importer {
   userId: string | null;
   onProgress?(fraction: number): void;
 }
-
-const BATCH = 50;
 
 /** Opens a file, by default with what the dealership chose for its layout before. */
 export const openFor = (
@@ -54,37 +51,33 @@ async function runPass(
     skipped: verdicts.filter(row => 'reason' in row),
     warnings: file.warnings,
   };
+  const rows = verdicts.filter(row => 'values' in row);
+  let processedRowCount = 0;
   const pass: Pass = {
     db,
     author: { dealershipId, timeZone, userId: importer.userId, imported: true },
     dater: createDater(clockIn(timeZone)),
     report,
     writes,
+    onRowsProcessed(rowCount) {
+      processedRowCount += rowCount;
+      importer.onProgress?.(processedRowCount / rows.length);
+    },
   };
-  const rows = verdicts.filter(row => 'values' in row);
-  const known = rows.filter(row => row.vehicleId);
+  const matchedRows = rows.filter(row => row.vehicleId);
   // Numbers are assigned last, so that none is one that a later row brings.
   const lacksNumber = (row: CarRow) => Number(!row.values.stockNumber);
-  const fresh = rows
+  const newRows = rows
     .filter(row => !row.vehicleId)
     .sort((a, b) => lacksNumber(a) - lacksNumber(b));
   // Lotlight's own export comes back as it was, gaps included.
   const vinFacts = await lookUpVins(
     db,
-    file.verbatim ? [] : fresh.map(row => row.values),
+    file.verbatim ? [] : newRows.map(row => row.values),
   );
 
-  let rowsDone = 0;
-  const advance = ({ length }: CarRow[]) =>
-    importer.onProgress?.((rowsDone += length) / rows.length);
-  for (const batch of inBatches(known, BATCH)) {
-    await updateBatch(pass, batch);
-    advance(batch);
-  }
-  for (const batch of inBatches(fresh, BATCH)) {
-    await addBatch(pass, batch, vinFacts);
-    advance(batch);
-  }
+  await updateRows(pass, matchedRows);
+  await addRows(pass, newRows, vinFacts);
   report.skipped.sort((a, b) => a.row - b.row);
   report.notes.sort((a, b) => a.row - b.row);
   return report;

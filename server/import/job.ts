@@ -1,7 +1,6 @@
 import { Refusal } from '@lotlight/domain/errors';
 import { idSchema } from '@lotlight/domain/fields';
 import { sql, type Updateable } from 'kysely';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Db } from '../db/connect';
 import { getDealership } from '../dealerships/queries';
@@ -14,9 +13,6 @@ const turnSchema = z.object({ id: idSchema, turn: z.int() });
 type Turn = z.infer<typeof turnSchema>;
 
 const REPORT_EVERY_MS = 500;
-
-/** A file is held in memory, so each server works on one at a time. */
-const oneAtATime = pLimit(1);
 
 /** Fails once the turn is over or superseded, which also undoes its transaction. */
 const record = (
@@ -33,7 +29,7 @@ const record = (
     .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('conflict', 'Superseded'));
 
-async function work(
+async function processUpload(
   db: Db,
   turn: Turn,
   onProgress: (fraction: number) => void,
@@ -87,12 +83,7 @@ export const importJob = defineJob(
       REPORT_EVERY_MS,
     );
     try {
-      await oneAtATime(
-        work,
-        db,
-        turn,
-        (fraction: number) => (progress = fraction),
-      );
+      await processUpload(db, turn, fraction => (progress = fraction));
     } catch (err) {
       if (!(err instanceof Refusal)) {
         log.error({ err }, 'import failed');

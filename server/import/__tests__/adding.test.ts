@@ -159,3 +159,11 @@ describe.each([
     expect(await owner.import(rows)).toMatchObject({ unchanged: 1 });
   });
 });
+
+test('a large import gives the planner statistics for its dealership', async () => {
+  await owner.import(many(1_000));
+  const { rows } = await server.context.pool.query(
+    "select most_common_vals::text as ids from pg_stats where tablename = 'vehicles' and attname = 'dealership_id'",
+  );
+  expect(rows).toEqual([{ ids: expect.stringContaining(owner.dealership.id) }]);
+});

@@ -71,6 +71,12 @@ test('changes are matched by VIN, then stock number, and written to history', as
   ]);
 });
 
+test('a vehicle without a VIN matches after its stock number loses leading zeros', async () => {
+  await owner.import([{ ...CLASSIC, Stock: '0099' }]);
+  const report = await owner.import([{ ...CLASSIC, Stock: '99' }]);
+  expect(report).toMatchObject({ added: 0, unchanged: 1 });
+});
+
 test('a sheet of stock numbers and prices reprices the lot', async () => {
   const report = await owner.import(
     'Stock,Price\n0042,18000\nC7,25000\nZ1,900',

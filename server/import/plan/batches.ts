@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { selectVehicles } from '../../vehicles/read';
 import { addVehicles, saveChanges, type Author } from '../../vehicles/save';
-import { mapInTurns } from '../pace';
+import { inBatches, mapInTurns } from '../pace';
 import {
   recordAddition,
   recordNotes,
@@ -21,10 +21,14 @@ export interface Pass {
   dater: Dater;
   report: Report;
   writes: boolean;
+  onRowsProcessed(rowCount: number): void;
 }
 
-export async function addBatch(
-  { db, author, dater, report, writes }: Pass,
+const BATCH_SIZE = 100;
+const BATCHES_BEFORE_ANALYZE = 10;
+
+async function planAdditions(
+  { dater, report }: Pass,
   rows: MatchedRow[],
   decodedVins: Map<string, VinFacts>,
 ) {
@@ -49,12 +53,10 @@ export async function addBatch(
     ]);
     return car;
   });
-  if (writes) {
-    await addVehicles(db, author, cars.flat());
-  }
+  return cars.flat();
 }
 
-export async function updateBatch(
+async function planUpdates(
   { db, author, dater, report, writes }: Pass,
   rows: MatchedRow[],
 ) {
@@ -84,7 +86,62 @@ export async function updateBatch(
     recordUpdate(report, row, car, outcome);
     return outcome;
   });
-  if (writes) {
-    await saveChanges(db, author, outcomes.flat());
-  }
+  return outcomes.flat();
 }
+
+/** Plans each batch while the database saves the previous one. */
+async function processBatches<Planned>(
+  pass: Pass,
+  rows: MatchedRow[],
+  planBatch: (batch: MatchedRow[]) => Promise<Planned>,
+  saveBatch: (planned: Planned) => Promise<void>,
+) {
+  let pendingSave = Promise.resolve();
+  for (const batch of inBatches(rows, BATCH_SIZE)) {
+    const pendingPlan = planBatch(batch);
+    // Both settle before either error is thrown, so no query follows the rollback.
+    await Promise.allSettled([pendingSave, pendingPlan]);
+    await pendingSave;
+    const planned = await pendingPlan;
+    pass.onRowsProcessed(batch.length);
+    if (pass.writes) {
+      pendingSave = saveBatch(planned);
+    }
+  }
+  await pendingSave;
+}
+
+/**
+ * Without statistics for the dealership, PostgreSQL estimates that it has one
+ * vehicle, and scans all of them for each foreign key check and lookup by id.
+ */
+const refreshStatistics = (db: Db) =>
+  sql`analyze (skip_locked) vehicles (dealership_id, id)`.execute(db);
+
+export function addRows(
+  pass: Pass,
+  rows: MatchedRow[],
+  decodedVins: Map<string, VinFacts>,
+) {
+  let savedBatchCount = 0;
+  return processBatches(
+    pass,
+    rows,
+    batch => planAdditions(pass, batch, decodedVins),
+    async vehicles => {
+      await addVehicles(pass.db, pass.author, vehicles);
+      savedBatchCount += 1;
+      if (savedBatchCount === BATCHES_BEFORE_ANALYZE) {
+        await refreshStatistics(pass.db);
+      }
+    },
+  );
+}
+
+export const updateRows = (pass: Pass, rows: MatchedRow[]) =>
+  processBatches(
+    pass,
+    rows,
+    batch => planUpdates(pass, batch),
+    outcomes => saveChanges(pass.db, pass.author, outcomes),
+  );

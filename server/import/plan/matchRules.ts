@@ -34,6 +34,8 @@ const vin: Key = car => car.vin;
 const ownId: Key = car => ('id' in car ? car.id : car.ownId);
 const chassis: Key = car => squash(car.chassisNumber ?? '');
 const stock: Key = car => car.stockNumber?.toUpperCase();
+/** A spreadsheet removes leading zeros. */
+const getUnpaddedStock: Key = car => stock(car)?.replace(/^0+/, '');
 const title: Key = car => squash([car.year, car.make, car.model].join());
 const looks: Key = car =>
   squash([car.trim, car.exteriorColor, car.mileage ?? 0].join());
@@ -62,6 +64,7 @@ export const MATCH_RULES: MatchRule[] = [
   { keys: [stock, title] },
   { keys: [chassis], allows: isCloseEnough },
   { keys: [stock], allows: isCloseEnough },
+  { keys: [getUnpaddedStock, title] },
   // So that a list without any numbers adds no twins when it is imported again.
   { keys: [title, looks, price], allows: hasNoNumber, anyWillDo: true },
   { keys: [title, looks], allows: hasNoNumber, anyWillDo: true },
