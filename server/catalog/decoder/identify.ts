@@ -2,8 +2,14 @@ import { possibleModelYears } from '@lotlight/domain/vin';
 import { makesForVin } from '@lotlight/domain/wmi';
 import { badgeOf } from './makes';
 import { modelsOf, type Model } from './models';
-import { covers, matchPatterns, type Match, type Schema } from './patterns';
-import { only, preferring } from './vocabulary';
+import {
+  covers,
+  matchPatterns,
+  type Element,
+  type Match,
+  type Schema,
+} from './patterns';
+import { only } from './vocabulary';
 
 export interface Identity {
   vin: string;
@@ -17,13 +23,25 @@ export interface Identity {
 export const yearsToConsult = (vin: string) =>
   possibleModelYears(vin).flatMap(year => [year - 1, year, year + 1]);
 
-function buildsCarsOf(make: string, { patterns }: Schema): boolean {
-  const filed = (wanted: string) =>
-    patterns.flatMap(([, element, value]) => (element === wanted ? value : []));
-  const makes = filed('make');
-  return filed('model').some(
-    (model, index) => badgeOf(makes[index] ?? '', model, Infinity) === make,
+// A schema has thousands of patterns, and the VINs of a batch share it.
+const makesBySchema = new WeakMap<Schema, string[]>();
+
+/** The make of each model in `schema`. */
+function getMakes(schema: Schema): string[] {
+  const cachedMakes = makesBySchema.get(schema);
+  if (cachedMakes) {
+    return cachedMakes;
+  }
+  const getValues = (name: Element) =>
+    schema.patterns
+      .filter(([, element]) => element === name)
+      .map(([, , value]) => value);
+  const parentMakes = getValues('make');
+  const makes = getValues('model').map((model, index) =>
+    badgeOf(parentMakes[index] ?? '', model, Infinity),
   );
+  makesBySchema.set(schema, makes);
+  return makes;
 }
 
 /** Year, make and model, given the schemas of the VIN's WMI. */
@@ -53,8 +71,12 @@ export function identify(vin: string, schemas: Schema[]): Identity {
     }
   }
   const [year = null] = years;
-  const makes = preferring(makesForVin(vin), make =>
-    inForce(year ?? 0).some(schema => buildsCarsOf(make, schema)),
-  );
-  return { ...unknown, year, make: only(makes) };
+  const makes = makesForVin(vin);
+  const hasModelsInYear = (make: string) =>
+    inForce(year ?? 0).some(schema => getMakes(schema).includes(make));
+  return {
+    ...unknown,
+    year,
+    make: only(makes) ?? only(makes.filter(hasModelsInYear)),
+  };
 }
