@@ -44,7 +44,9 @@ const decodePunctuation = (text: string) =>
 /** Removes a co-buyer's <contact>, so that two people's details are not mixed. */
 function selectPrimaryContact(customer: Section): Section {
   const namedContacts = new Set(
-    filled(customer, 'name').flatMap(name => name.contact ?? []),
+    filled(customer, 'name')
+      .map(name => name.contact)
+      .filter(contact => contact !== undefined),
   );
   const [firstContact] = namedContacts;
   const primaryContact =

@@ -39,7 +39,31 @@
 
 progress {
   width: 100%;
-  height: var(--space-section);
+  height: var(--space-sm);
+  overflow: hidden;
+  border: 0;
+  border-radius: var(--radius-pill);
+  background: var(--color-accent-tint);
+  appearance: none;
+}
+progress::-webkit-progress-bar {
+  background: none;
+}
+progress::-webkit-progress-value {
+  background: var(--color-accent);
+}
+progress[value]::-moz-progress-bar {
+  background: var(--color-accent);
+}
+@keyframes progress-pulse {
+  to {
+    background: var(--color-accent);
+  }
+}
+@media (prefers-reduced-motion: no-preference) {
+  progress:indeterminate {
+    animation: progress-pulse 1s infinite alternate;
+  }
 }
 
 .tally {
