@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.xl,
   },
-  words: { maxWidth: sizes.dialogWidth, textAlign: 'center' },
+  words: { width: '100%', maxWidth: sizes.dialogWidth, textAlign: 'center' },
   apart: { marginTop: space.sm },
   action: { marginTop: space.lg, paddingHorizontal: space.section },
 });
