@@ -103,6 +103,8 @@ export async function startLeadListener({ settings, db, log }: Context) {
       LIMITS.requestSeconds * 1_000,
     );
     socket.once('close', () => clearTimeout(deadline));
+    // STARTTLS removes the socket's listeners, and the timer must not delay exit.
+    deadline.unref();
   });
   smtp.on('error', err => log.warn({ err }, 'lead mail connection failed'));
   await once(
