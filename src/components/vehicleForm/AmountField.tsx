@@ -1,5 +1,6 @@
 import { groupDigits, readDistance, readMoney } from '@lotlight/domain/numbers';
 import { useFormContext } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { fieldLabels } from '../../constants/text/vehicleForm';
 import { useFormat } from '../../hooks/useFormat';
 import { centsToForm } from '../../utils/vehicleForm';
@@ -40,7 +41,8 @@ export function AmountField({ name, hint }: AmountFieldProps) {
   return (
     <FormField
       mono
-      selectTextOnFocus
+      // Android selects all again at the next layout, which can follow the first digit.
+      selectTextOnFocus={Platform.OS !== 'android'}
       control={control}
       name={name}
       label={fieldLabels[name]}
