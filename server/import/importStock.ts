@@ -9,10 +9,8 @@ import type { FileSource } from './file/readSheets';
 import { createDater } from './plan/addition';
 import { addRows, updateRows, type Pass } from './plan/batches';
 import { matchRows } from './plan/matcher';
-import { lookUpVins } from './plan/vinFacts';
 import { recallChoices, rememberChoices } from './remembered';
 import { emptyReport, type Report } from './report';
-import type { CarRow } from './rows/readCar';
 import { openStockFile, type StockFile } from './stockFile';
 
 export interface Importer {
@@ -65,19 +63,9 @@ async function runPass(
     },
   };
   const matchedRows = rows.filter(row => row.vehicleId);
-  // Numbers are assigned last, so that none is one that a later row brings.
-  const lacksNumber = (row: CarRow) => Number(!row.values.stockNumber);
-  const newRows = rows
-    .filter(row => !row.vehicleId)
-    .sort((a, b) => lacksNumber(a) - lacksNumber(b));
-  // Lotlight's own export comes back as it was, gaps included.
-  const vinFacts = await lookUpVins(
-    db,
-    file.verbatim ? [] : newRows.map(row => row.values),
-  );
-
+  const newRows = rows.filter(row => !row.vehicleId);
   await updateRows(pass, matchedRows);
-  await addRows(pass, newRows, vinFacts);
+  await addRows(pass, newRows);
   report.skipped.sort((a, b) => a.row - b.row);
   report.notes.sort((a, b) => a.row - b.row);
   return report;

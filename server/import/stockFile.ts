@@ -16,8 +16,6 @@ import { isNonDataRow, shapeCheck } from './rows/shape';
 export interface StockFile {
   columns: Column[];
   signature: string;
-  /** Lotlight wrote it. */
-  verbatim: boolean;
   /** The choices in force: those given, over those remembered. */
   choices: Choices;
   /** Why nothing can be imported until the owner says what the columns hold. */
@@ -111,7 +109,6 @@ export async function openStockFile(
   return {
     columns,
     signature,
-    verbatim: habits.verbatim,
     choices,
     obstacle: needsOwner ? missing.cause : undefined,
     warnings: [...found.warnings, ...missing.warnings],

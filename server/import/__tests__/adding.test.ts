@@ -167,3 +167,14 @@ test('a large import gives the planner statistics for its dealership', async () 
   );
   expect(rows).toEqual([{ ids: expect.stringContaining(owner.dealership.id) }]);
 });
+
+test('an error while two batches are being saved rolls back both', async () => {
+  const rows = many(400).map((row, index) => ({ ...row, Stock: `S${index}` }));
+  const throwError = () => {
+    throw new Error('onProgress failed');
+  };
+  await expect(owner.import(rows, throwError)).rejects.toThrow(
+    'onProgress failed',
+  );
+  expect(await owner.cars()).toEqual([]);
+});

@@ -9,10 +9,11 @@ import {
   recordUpdate,
   type Report,
 } from '../report';
+import type { Essentials } from '../rows/readCar';
 import { planAddition, type Dater } from './addition';
 import type { MatchedRow } from './matcher';
 import { planUpdate } from './update';
-import { completeFromVin, type VinFacts } from './vinFacts';
+import { completeFromVin, lookUpVins, sortByVinSchema } from './vinFacts';
 
 /** One pass over a file. A preview takes every step but the writing. */
 export interface Pass {
@@ -27,11 +28,17 @@ export interface Pass {
 const BATCH_SIZE = 100;
 const BATCHES_BEFORE_ANALYZE = 10;
 
-async function planAdditions(
-  { dater, report }: Pass,
+/** A row of Lotlight's own export is imported unchanged, including empty specs. */
+const needsDecoding = (values: Essentials) => !values.ownId;
+
+async function addBatch(
+  { db, author, dater, report, writes }: Pass,
   rows: MatchedRow[],
-  decodedVins: Map<string, VinFacts>,
 ) {
+  const decodedVins = await lookUpVins(
+    db,
+    rows.map(row => row.values).filter(needsDecoding),
+  );
   const cars = await mapInTurns(rows, ({ row, readAll }) => {
     const { values, notes } = readAll();
     const decoded = decodedVins.get(values.vin ?? '');
@@ -53,10 +60,12 @@ async function planAdditions(
     ]);
     return car;
   });
-  return cars.flat();
+  if (writes) {
+    await addVehicles(db, author, cars.flat());
+  }
 }
 
-async function planUpdates(
+async function updateBatch(
   { db, author, dater, report, writes }: Pass,
   rows: MatchedRow[],
 ) {
@@ -86,30 +95,35 @@ async function planUpdates(
     recordUpdate(report, row, car, outcome);
     return outcome;
   });
-  return outcomes.flat();
+  if (writes) {
+    await saveChanges(db, author, outcomes.flat());
+  }
 }
 
-/** Plans each batch while the database saves the previous one. */
-async function processBatches<Planned>(
+async function processBatches(
   pass: Pass,
   rows: MatchedRow[],
-  planBatch: (batch: MatchedRow[]) => Promise<Planned>,
-  saveBatch: (planned: Planned) => Promise<void>,
+  concurrency: number,
+  processBatch: (batch: MatchedRow[]) => Promise<void>,
 ) {
-  let pendingSave = Promise.resolve();
-  for (const batch of inBatches(rows, BATCH_SIZE)) {
-    const pendingPlan = planBatch(batch);
-    // Both settle before either error is thrown, so no query follows the rollback.
-    await Promise.allSettled([pendingSave, pendingPlan]);
-    await pendingSave;
-    const planned = await pendingPlan;
-    pass.onRowsProcessed(batch.length);
-    if (pass.writes) {
-      pendingSave = saveBatch(planned);
+  // The workers share this iterator. An error in one closes it for all.
+  const batches = inBatches(rows, BATCH_SIZE);
+  const workers = Array.from({ length: concurrency }, async () => {
+    for (const batch of batches) {
+      await processBatch(batch);
+      pass.onRowsProcessed(batch.length);
     }
+  });
+  try {
+    await Promise.all(workers);
+  } finally {
+    // No worker may send a query after the transaction has rolled back.
+    await Promise.allSettled(workers);
   }
-  await pendingSave;
 }
+
+/** With two workers, one batch is planned while PostgreSQL saves another. */
+const getConcurrency = (pass: Pass) => (pass.writes ? 2 : 1);
 
 /**
  * Without statistics for the dealership, PostgreSQL estimates that it has one
@@ -118,30 +132,29 @@ async function processBatches<Planned>(
 const refreshStatistics = (db: Db) =>
   sql`analyze (skip_locked) vehicles (dealership_id, id)`.execute(db);
 
-export function addRows(
-  pass: Pass,
-  rows: MatchedRow[],
-  decodedVins: Map<string, VinFacts>,
-) {
-  let savedBatchCount = 0;
-  return processBatches(
-    pass,
-    rows,
-    batch => planAdditions(pass, batch, decodedVins),
-    async vehicles => {
-      await addVehicles(pass.db, pass.author, vehicles);
-      savedBatchCount += 1;
-      if (savedBatchCount === BATCHES_BEFORE_ANALYZE) {
-        await refreshStatistics(pass.db);
-      }
-    },
-  );
+export async function addRows(pass: Pass, rows: MatchedRow[]) {
+  let batchCount = 0;
+  async function processBatch(batch: MatchedRow[]) {
+    await addBatch(pass, batch);
+    batchCount += 1;
+    if (pass.writes && batchCount === BATCHES_BEFORE_ANALYZE) {
+      await refreshStatistics(pass.db);
+    }
+  }
+
+  // The first batch stays in file order, because the preview shows its rows.
+  const sortedRows = [
+    ...rows.slice(0, BATCH_SIZE),
+    ...sortByVinSchema(rows.slice(BATCH_SIZE)),
+  ];
+  const numberedRows = sortedRows.filter(row => row.values.stockNumber);
+  const unnumberedRows = sortedRows.filter(row => !row.values.stockNumber);
+  await processBatches(pass, numberedRows, getConcurrency(pass), processBatch);
+  // Stock numbers are assigned last and by one worker, so that each is unique.
+  await processBatches(pass, unnumberedRows, 1, processBatch);
 }
 
 export const updateRows = (pass: Pass, rows: MatchedRow[]) =>
-  processBatches(
-    pass,
-    rows,
-    batch => planUpdates(pass, batch),
-    outcomes => saveChanges(pass.db, pass.author, outcomes),
+  processBatches(pass, rows, getConcurrency(pass), batch =>
+    updateBatch(pass, batch),
   );

@@ -5,8 +5,7 @@ import { decodeVins } from '../../catalog/decodeVins';
 import { distinct, only } from '../../catalog/decoder/vocabulary';
 import type { Db } from '../../db/connect';
 import { isMakeCode, squash } from '../cells/names';
-import { inBatches, mapInTurns } from '../pace';
-import type { Essentials, RowValues } from '../rows/readCar';
+import type { CarRow, Essentials, RowValues } from '../rows/readCar';
 import { AGREEMENTS, shareAName, type Agreement } from './agreement';
 
 type Value = string | number | null | undefined;
@@ -17,27 +16,31 @@ export interface VinFacts extends Pick<VinSpecs, 'year' | 'make'> {
   specs: Specs;
 }
 
-/** Whole answers are large, so only this many are held at a time. */
-const VINS_AT_ONCE = 100;
+/** Groups rows by year code and WMI, so that a batch loads few VIN schemas. */
+export function sortByVinSchema<Row extends CarRow>(rows: Row[]): Row[] {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const { vin = '' } = row.values;
+    const key = vin.charAt(9) + vin.slice(0, 3);
+    const group = groups.get(key) ?? [];
+    group.push(row);
+    groups.set(key, group);
+  }
+  return [...groups.keys()].sort().flatMap(key => groups.get(key) ?? []);
+}
 
 export async function lookUpVins(db: Db, cars: Essentials[]) {
   const trims = new Map(
     cars.flatMap(({ vin, trim }) => (vin ? [[vin, trim]] : [])),
   );
-  // By year code, then maker, so that a batch needs few of the tables' rows.
-  const vins = [...trims.keys()]
-    .sort()
-    .sort((a, b) => a.charCodeAt(9) - b.charCodeAt(9));
   const facts = new Map<string, VinFacts>();
-  for (const batch of inBatches(vins, VINS_AT_ONCE)) {
-    await mapInTurns(await decodeVins(db, batch), ([vin, decoded]) =>
-      facts.set(vin, {
-        year: decoded.year,
-        make: decoded.make,
-        models: distinct(decoded.options.map(option => option.model)),
-        specs: settledSpecs(decoded, trims.get(vin)),
-      }),
-    );
+  for (const [vin, decoded] of await decodeVins(db, [...trims.keys()])) {
+    facts.set(vin, {
+      year: decoded.year,
+      make: decoded.make,
+      models: distinct(decoded.options.map(option => option.model)),
+      specs: settledSpecs(decoded, trims.get(vin)),
+    });
   }
   return facts;
 }
