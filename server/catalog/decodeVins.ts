@@ -52,22 +52,23 @@ export async function decodeVin(
   };
 }
 
-/** Small enough that other requests get their turn between two batches. */
-const BATCH = 100;
+/** Small enough that other requests are handled between two batches. */
+const BATCH_SIZE = 100;
 
-/** What the tables say of many valid VINs. */
-export async function decodeVins(db: Db, vins: string[]) {
-  // In this order a batch shares its WMI and years, and so its schemas.
-  const queue = distinct(vins)
-    .map(vin => vin.slice(0, 3) + vin[9] + vin)
+/** Decodes many valid VINs from the catalog tables, in no particular order. */
+export async function* decodeVins(
+  db: Db,
+  vins: string[],
+): AsyncGenerator<[vin: string, specs: VinSpecs]> {
+  // Sorted by year code and WMI, a batch needs few schemas.
+  const sortedVins = distinct(vins)
+    .map(vin => vin.charAt(9) + vin)
     .sort()
-    .map(keyed => keyed.slice(4));
-  const decoded = new Map<string, VinSpecs>();
-  for (let start = 0; start < queue.length; start += BATCH) {
-    const cars = await readTables(db, queue.slice(start, start + BATCH));
-    for (const { vin, year, make, variants } of cars) {
-      decoded.set(vin, { year, make, options: variants.map(toOption) });
+    .map(sortKey => sortKey.slice(1));
+  for (let start = 0; start < sortedVins.length; start += BATCH_SIZE) {
+    const batch = sortedVins.slice(start, start + BATCH_SIZE);
+    for (const { vin, year, make, variants } of await readTables(db, batch)) {
+      yield [vin, { year, make, options: variants.map(toOption) }];
     }
   }
-  return decoded;
 }

@@ -1,44 +1,27 @@
+import type { ArrivingVehicle } from '@lotlight/domain/vehicleChange';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { selectVehicles } from '../../vehicles/read';
-import { addVehicles, saveChanges, type Author } from '../../vehicles/save';
-import { inBatches, mapInTurns } from '../pace';
-import {
-  recordAddition,
-  recordNotes,
-  recordUpdate,
-  type Report,
-} from '../report';
+import { addVehicles, saveChanges } from '../../vehicles/save';
+import { mapInTurns } from '../pace';
+import { recordAddition, recordNotes, recordUpdate } from '../report';
 import type { Essentials } from '../rows/readCar';
-import { planAddition, type Dater } from './addition';
+import { planAddition } from './addition';
 import type { MatchedRow } from './matcher';
+import { runPipeline, type Pass } from './pipeline';
 import { planUpdate } from './update';
-import { completeFromVin, lookUpVins, sortByVinSchema } from './vinFacts';
+import { completeFromVin, lookUpVins, type VinFacts } from './vinFacts';
 
-/** One pass over a file. A preview takes every step but the writing. */
-export interface Pass {
-  db: Db;
-  author: Author;
-  dater: Dater;
-  report: Report;
-  writes: boolean;
-  onRowsProcessed(rowCount: number): void;
-}
-
-const BATCH_SIZE = 100;
 const BATCHES_BEFORE_ANALYZE = 10;
 
 /** A row of Lotlight's own export is imported unchanged, including empty specs. */
 const needsDecoding = (values: Essentials) => !values.ownId;
 
-async function addBatch(
-  { db, author, dater, report, writes }: Pass,
+async function planAdditions(
+  { dater, report }: Pass,
   rows: MatchedRow[],
+  decodedVins: Map<string, VinFacts>,
 ) {
-  const decodedVins = await lookUpVins(
-    db,
-    rows.map(row => row.values).filter(needsDecoding),
-  );
   const cars = await mapInTurns(rows, ({ row, readAll }) => {
     const { values, notes } = readAll();
     const decoded = decodedVins.get(values.vin ?? '');
@@ -60,12 +43,10 @@ async function addBatch(
     ]);
     return car;
   });
-  if (writes) {
-    await addVehicles(db, author, cars.flat());
-  }
+  return cars.flat();
 }
 
-async function updateBatch(
+async function planUpdates(
   { db, author, dater, report, writes }: Pass,
   rows: MatchedRow[],
 ) {
@@ -95,35 +76,8 @@ async function updateBatch(
     recordUpdate(report, row, car, outcome);
     return outcome;
   });
-  if (writes) {
-    await saveChanges(db, author, outcomes.flat());
-  }
+  return outcomes.flat();
 }
-
-async function processBatches(
-  pass: Pass,
-  rows: MatchedRow[],
-  concurrency: number,
-  processBatch: (batch: MatchedRow[]) => Promise<void>,
-) {
-  // The workers share this iterator. An error in one closes it for all.
-  const batches = inBatches(rows, BATCH_SIZE);
-  const workers = Array.from({ length: concurrency }, async () => {
-    for (const batch of batches) {
-      await processBatch(batch);
-      pass.onRowsProcessed(batch.length);
-    }
-  });
-  try {
-    await Promise.all(workers);
-  } finally {
-    // No worker may send a query after the transaction has rolled back.
-    await Promise.allSettled(workers);
-  }
-}
-
-/** With two workers, one batch is planned while PostgreSQL saves another. */
-const getConcurrency = (pass: Pass) => (pass.writes ? 2 : 1);
 
 /**
  * Without statistics for the dealership, PostgreSQL estimates that it has one
@@ -133,28 +87,30 @@ const refreshStatistics = (db: Db) =>
   sql`analyze (skip_locked) vehicles (dealership_id, id)`.execute(db);
 
 export async function addRows(pass: Pass, rows: MatchedRow[]) {
+  const decodedVins = await lookUpVins(
+    pass.db,
+    rows.map(row => row.values).filter(needsDecoding),
+  );
+  const plan = (batch: MatchedRow[]) => planAdditions(pass, batch, decodedVins);
   let batchCount = 0;
-  async function processBatch(batch: MatchedRow[]) {
-    await addBatch(pass, batch);
+  async function save(cars: ArrivingVehicle[]) {
+    await addVehicles(pass.db, pass.author, cars);
     batchCount += 1;
-    if (pass.writes && batchCount === BATCHES_BEFORE_ANALYZE) {
+    if (batchCount === BATCHES_BEFORE_ANALYZE) {
       await refreshStatistics(pass.db);
     }
   }
 
-  // The first batch stays in file order, because the preview shows its rows.
-  const sortedRows = [
-    ...rows.slice(0, BATCH_SIZE),
-    ...sortByVinSchema(rows.slice(BATCH_SIZE)),
-  ];
-  const numberedRows = sortedRows.filter(row => row.values.stockNumber);
-  const unnumberedRows = sortedRows.filter(row => !row.values.stockNumber);
-  await processBatches(pass, numberedRows, getConcurrency(pass), processBatch);
+  const numberedRows = rows.filter(row => row.values.stockNumber);
+  const unnumberedRows = rows.filter(row => !row.values.stockNumber);
+  await runPipeline(pass, numberedRows, { plan, save, concurrency: 2 });
   // Stock numbers are assigned last and by one worker, so that each is unique.
-  await processBatches(pass, unnumberedRows, 1, processBatch);
+  await runPipeline(pass, unnumberedRows, { plan, save, concurrency: 1 });
 }
 
 export const updateRows = (pass: Pass, rows: MatchedRow[]) =>
-  processBatches(pass, rows, getConcurrency(pass), batch =>
-    updateBatch(pass, batch),
-  );
+  runPipeline(pass, rows, {
+    plan: batch => planUpdates(pass, batch),
+    save: outcomes => saveChanges(pass.db, pass.author, outcomes),
+    concurrency: 2,
+  });

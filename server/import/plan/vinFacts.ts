@@ -5,7 +5,7 @@ import { decodeVins } from '../../catalog/decodeVins';
 import { distinct, only } from '../../catalog/decoder/vocabulary';
 import type { Db } from '../../db/connect';
 import { isMakeCode, squash } from '../cells/names';
-import type { CarRow, Essentials, RowValues } from '../rows/readCar';
+import type { Essentials, RowValues } from '../rows/readCar';
 import { AGREEMENTS, shareAName, type Agreement } from './agreement';
 
 type Value = string | number | null | undefined;
@@ -16,25 +16,12 @@ export interface VinFacts extends Pick<VinSpecs, 'year' | 'make'> {
   specs: Specs;
 }
 
-/** Groups rows by year code and WMI, so that a batch loads few VIN schemas. */
-export function sortByVinSchema<Row extends CarRow>(rows: Row[]): Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const { vin = '' } = row.values;
-    const key = vin.charAt(9) + vin.slice(0, 3);
-    const group = groups.get(key) ?? [];
-    group.push(row);
-    groups.set(key, group);
-  }
-  return [...groups.keys()].sort().flatMap(key => groups.get(key) ?? []);
-}
-
 export async function lookUpVins(db: Db, cars: Essentials[]) {
   const trims = new Map(
     cars.flatMap(({ vin, trim }) => (vin ? [[vin, trim]] : [])),
   );
   const facts = new Map<string, VinFacts>();
-  for (const [vin, decoded] of await decodeVins(db, [...trims.keys()])) {
+  for await (const [vin, decoded] of decodeVins(db, [...trims.keys()])) {
     facts.set(vin, {
       year: decoded.year,
       make: decoded.make,
