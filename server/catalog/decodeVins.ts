@@ -53,7 +53,7 @@ export async function decodeVin(
 }
 
 /** Small enough that other requests are handled between two batches. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 /** Decodes many valid VINs from the catalog tables, in no particular order. */
 export async function* decodeVins(

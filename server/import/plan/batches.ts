@@ -12,7 +12,7 @@ import { runPipeline, type Pass } from './pipeline';
 import { planUpdate } from './update';
 import { completeFromVin, lookUpVins, type VinFacts } from './vinFacts';
 
-const BATCHES_BEFORE_ANALYZE = 10;
+const BATCHES_BEFORE_ANALYZE = 20;
 
 /** A row of Lotlight's own export is imported unchanged, including empty specs. */
 const needsDecoding = (values: Essentials) => !values.ownId;

@@ -22,7 +22,8 @@ interface Stages<Plan> {
   concurrency: 1 | 2;
 }
 
-const BATCH_SIZE = 100;
+// Serializing a batch blocks the event loop, so a larger one delays other requests.
+const BATCH_SIZE = 50;
 
 /**
  * Saving a batch updates the running totals of each date in it, so rows are grouped
