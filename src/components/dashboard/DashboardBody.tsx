@@ -1,5 +1,6 @@
 import type { Dashboard } from '@lotlight/domain/dashboard';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { usePermission } from '../../hooks/usePermission';
@@ -16,7 +17,7 @@ export interface DashboardBodyProps {
   salesPerDay: Dashboard['salesPerDay'] | undefined;
 }
 
-export function DashboardBody({ figures, salesPerDay }: DashboardBodyProps) {
+function Body({ figures, salesPerDay }: DashboardBodyProps) {
   const navigation = useNavigation();
   const worksLeads = usePermission('workLeads');
   const sales = <SalesCard days={salesPerDay} />;
@@ -61,6 +62,9 @@ export function DashboardBody({ figures, salesPerDay }: DashboardBodyProps) {
     </View>
   );
 }
+
+// The screen renders again whenever another tab opens.
+export const DashboardBody = memo(Body);
 
 const styles = StyleSheet.create({
   sections: { gap: space.section },

@@ -6,6 +6,7 @@ import { leadText } from '../../constants/text/leads';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { arePropsShallowEqual } from '../../utils/arePropsShallowEqual';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Touchable } from '../Touchable';
@@ -18,11 +19,7 @@ export interface LeadRowProps {
   onPress: (leadId: string) => void;
 }
 
-export const LeadRow = memo(function Row({
-  lead,
-  selected,
-  onPress,
-}: LeadRowProps) {
+function Row({ lead, selected, onPress }: LeadRowProps) {
   const { ago } = useFormat();
   const now = useNow();
   return (
@@ -59,7 +56,9 @@ export const LeadRow = memo(function Row({
       </View>
     </Touchable>
   );
-});
+}
+
+export const LeadRow = memo(Row, arePropsShallowEqual);
 
 function CarLine({
   lead: { vehicleId, vehicleTitle, vehicleStatus },

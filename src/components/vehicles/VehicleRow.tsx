@@ -1,11 +1,11 @@
 import { vehicleTitle, type VehicleSummary } from '@lotlight/domain/vehicle';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { vehicleText } from '../../constants/text/vehicles';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { useDaysOnLot } from '../../hooks/useDaysOnLot';
 import { useFormat } from '../../hooks/useFormat';
+import { arePropsShallowEqual } from '../../utils/arePropsShallowEqual';
 import { AppText } from '../AppText';
 import { VehiclePhoto } from '../photos/VehiclePhoto';
 import { Touchable } from '../Touchable';
@@ -82,12 +82,7 @@ function Row({
   );
 }
 
-// The server's copy of a car replaces the kept one: equal, but another object.
-export const VehicleRow = memo(
-  Row,
-  ({ vehicle: before, ...restBefore }, { vehicle: after, ...restAfter }) =>
-    shallow(before, after) && shallow(restBefore, restAfter),
-);
+export const VehicleRow = memo(Row, arePropsShallowEqual);
 
 const styles = StyleSheet.create({
   row: {
