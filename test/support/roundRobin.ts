@@ -18,6 +18,8 @@ export async function startRoundRobin(urls) {
     upstream.on('error', () => response.destroy());
     request.on('error', () => upstream.destroy()).pipe(upstream);
   });
+  // Closing an idle connection races with its reuse, which fails with ECONNRESET.
+  proxy.keepAliveTimeout = 0;
   return {
     url: `http://${LOOPBACK}:${await listen(proxy)}`,
     close: () => proxy.close().closeAllConnections(),
