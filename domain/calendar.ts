@@ -38,6 +38,10 @@ export function dayOf(instant: string | number | Date, timeZone: string) {
 
 export const todayIn = (timeZone: string) => dayOf(Date.now(), timeZone);
 
+/** No zone is a whole day behind UTC, so most days need no slow `dayOf`. */
+export const isFutureDay = (day: string, { now, timeZone }: Clock) =>
+  day >= now.slice(0, 10) && day > dayOf(now, timeZone);
+
 export const shiftDay = (day: string, days: number) =>
   new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 

@@ -4,12 +4,12 @@ import { groupDigits } from './numbers';
 
 // PostgreSQL stores neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const ALL_UNSTORABLE = new RegExp(UNSTORABLE.source, `g${UNSTORABLE.flags}`);
 
 export const isStorable = (value: string) => !UNSTORABLE.test(value);
 
 /** For text from files and mail, which must be kept and cannot be sent back. */
-export const toStorable = (value: string) =>
-  value.replace(new RegExp(UNSTORABLE.source, `g${UNSTORABLE.flags}`), '');
+export const toStorable = (value: string) => value.replace(ALL_UNSTORABLE, '');
 
 export const text = (max: number = LIMITS.shortText, typeMessage?: string) =>
   z

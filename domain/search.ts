@@ -12,19 +12,31 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
-const fold = (value: string) =>
-  value
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
+function foldText(value: string) {
+  if (PRINTABLE_ASCII.test(value)) {
+    return value.toLowerCase();
+  }
+  return value
     .replace(/™/g, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
     .replace(/[ßæœøłđıς]/g, letter => PLAIN_LETTERS[letter] ?? letter);
+}
 
-/** Each word as its runs of letters or digits, without case or accents: "F-150" is f, 150. */
+const PIECE = /\p{L}+|\p{N}+/gu;
+
+/** The runs of letters or digits in `value`, without case or accents: "F-150" is f, 150. */
+export const splitPieces = (value: string): string[] =>
+  foldText(value).match(PIECE) ?? [];
+
+/** Those pieces, grouped by word. */
 export const wordPieces = (value: string): string[][] =>
-  fold(value)
+  foldText(value)
     .split(/[\s,;]+/)
-    .map(word => word.match(/\p{L}+|\p{N}+/gu) ?? [])
+    .map(word => word.match(PIECE) ?? [])
     .filter(pieces => pieces.length > 0);
 
 /** The words of a text, without case, accents or punctuation. */

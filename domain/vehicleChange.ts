@@ -1,4 +1,4 @@
-import { dayOf, type Clock } from './calendar';
+import { dayOf, isFutureDay, type Clock } from './calendar';
 import { invalidField, Refusal } from './errors';
 import { LIMITS } from './limits';
 import {
@@ -31,6 +31,7 @@ export type ArrivingVehicle = NewVehicle &
   Partial<Sale & Pick<Vehicle, 'createdAt'>>;
 
 const UNSOLD = { soldPriceCents: null, soldAt: null };
+const AVAILABLE: Sale = { status: 'available', ...UNSOLD };
 
 function notAfterNow(soldAt: string, { now }: Clock) {
   const secondsAhead = (Date.parse(soldAt) - Date.parse(now)) / 1000;
@@ -69,7 +70,7 @@ function nextSale(
 }
 
 function refuseFutureArrival({ inStockOn }: VehicleChanges, clock: Clock) {
-  if (inStockOn && inStockOn > dayOf(clock.now, clock.timeZone)) {
+  if (inStockOn && isFutureDay(inStockOn, clock)) {
     throw invalidField('inStockOn', "The in-stock date can't be in the future");
   }
 }
@@ -83,31 +84,36 @@ export function createVehicle(
   const entered = tidyChanges(arriving);
   refuseFutureArrival(entered, clock);
   const createdAt = new Date(entered.createdAt ?? clock.now).toISOString();
-  const car = {
-    vin: null,
-    chassisNumber: null,
-    trim: '',
-    features: [],
-    exteriorColor: '',
-    interiorColor: '',
-    description: '',
-    ...entered,
-    ...identity,
-    ...nextSale(
-      { status: 'available', ...UNSOLD },
-      entered,
-      entered.priceCents,
-      clock,
-    ),
+  const sale = nextSale(AVAILABLE, entered, entered.priceCents, clock);
+  const vehicle: Vehicle = {
+    id: identity.id,
+    dealershipId: identity.dealershipId,
+    vin: entered.vin ?? null,
+    chassisNumber: entered.chassisNumber ?? null,
     stockNumber: entered.stockNumber || identity.stockNumber,
+    year: entered.year,
+    make: entered.make,
+    model: entered.model,
+    trim: entered.trim ?? '',
     specs: { ...UNKNOWN_SPECS, ...entered.specs },
+    features: entered.features ?? [],
+    priceCents: entered.priceCents,
+    mileage: entered.mileage,
+    exteriorColor: entered.exteriorColor ?? '',
+    interiorColor: entered.interiorColor ?? '',
+    description: entered.description ?? '',
+    status: sale.status,
+    soldPriceCents: sale.soldPriceCents,
+    soldAt: sale.soldAt,
     inStockOn: entered.inStockOn ?? dayOf(createdAt, clock.timeZone),
     photoPaths: [],
+    searchText: '',
     createdAt,
+    createdBy: identity.createdBy,
     updatedAt: clock.now,
     removedAt: null,
   };
-  const vehicle = { ...car, searchText: vehicleSearchText(car) };
+  vehicle.searchText = vehicleSearchText(vehicle);
   return { vehicle, events: [arrivalOf(vehicle)] };
 }
 

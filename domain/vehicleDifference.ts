@@ -9,11 +9,13 @@ export type ChangeKey = keyof VehicleChanges;
 
 const CHANGE_KEYS = vehicleChangesSchema.keyof().options;
 
+const isEqual = (a: unknown, b: unknown) =>
+  Array.isArray(a) && Array.isArray(b)
+    ? a.length === b.length && a.every((item, index) => item === b[index])
+    : a === b;
+
 const differ = (a: unknown, b: unknown) =>
-  a !== undefined &&
-  b !== undefined &&
-  a !== b &&
-  JSON.stringify(a) !== JSON.stringify(b);
+  a !== undefined && b !== undefined && !isEqual(a, b);
 
 /** The specs that both sides give, with different values. */
 export const differingSpecs = (
@@ -29,10 +31,15 @@ export const differingFields = (a: VehicleChanges, b: VehicleChanges) =>
       : differ(a[key], b[key]),
   );
 
-const given = <T extends object>(fields: T) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== undefined),
-  ) as T;
+function omitUndefined<T extends object>(fields: T): T {
+  const defined = {} as T;
+  for (const key in fields) {
+    if (fields[key] !== undefined) {
+      defined[key] = fields[key];
+    }
+  }
+  return defined;
+}
 
 function withoutRepeats(features: string[]) {
   const seen = new Set<string>();
@@ -44,20 +51,22 @@ function withoutRepeats(features: string[]) {
 
 const blankAsNull = <T>(value: T) => (value === '' ? null : value);
 
+const normalizeSpecs = (specs: Partial<Specs>): Partial<Specs> =>
+  Object.fromEntries(
+    SPEC_KEYS.filter(key => specs[key] !== undefined).map(key => [
+      key,
+      blankAsNull(specs[key]),
+    ]),
+  );
+
 /** Values as they are saved, so that equal ones compare equal. */
 export function tidyChanges<T extends VehicleChanges>(changes: T): T {
   const { chassisNumber, specs, features, soldAt } = changes;
-  return given({
-    ...changes,
+  const normalized = omitUndefined({
     chassisNumber: blankAsNull(chassisNumber),
-    specs:
-      specs &&
-      given(
-        Object.fromEntries(
-          SPEC_KEYS.map(key => [key, blankAsNull(specs[key])]),
-        ),
-      ),
+    specs: specs && normalizeSpecs(specs),
     features: features && withoutRepeats(features),
     soldAt: soldAt && new Date(soldAt).toISOString(),
   });
+  return Object.assign(omitUndefined(changes), normalized);
 }

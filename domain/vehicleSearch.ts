@@ -1,4 +1,4 @@
-import { searchTextOf, searchWords, wordPieces } from './search';
+import { searchTextOf, splitPieces, wordPieces } from './search';
 import type { Vehicle } from './vehicle';
 
 export type Searchable = Pick<
@@ -23,13 +23,13 @@ export function vehicleSearchText(car: Searchable): string {
   const badge = /^\d{3,}[a-z]?\b/i.exec(car.trim)?.[0] ?? '';
   const names = [
     [String(car.year)],
-    wordPieces(car.make).flat(),
-    wordPieces(`${car.model} ${badge}`).flat(),
+    splitPieces(car.make),
+    splitPieces(`${car.model} ${badge}`),
     ...wordPieces(`${car.trim} ${car.exteriorColor} ${car.interiorColor}`),
   ];
   const numbers = [car.vin, car.chassisNumber, car.stockNumber];
   return searchTextOf(
     names.flatMap(tails),
-    numbers.map(number => searchWords(number ?? '').join('')),
+    numbers.map(number => splitPieces(number ?? '').join('')),
   );
 }
