@@ -10,6 +10,7 @@ async function buildServer() {
     entryPoints: {
       main: serverPath('main.ts'),
       admin: serverPath('admin/main.ts'),
+      importThread: serverPath('import/importThread.ts'),
     },
     outdir: serverPath('dist'),
     bundle: true,
@@ -19,6 +20,7 @@ async function buildServer() {
     // domain/ is TypeScript, so it goes into the bundle; other packages stay installed.
     external: [
       '@lotlight/server',
+      './importThread',
       ...Object.keys(dependencies).filter(name => name !== '@lotlight/domain'),
     ],
     logLevel: 'info',

@@ -52,23 +52,16 @@ export async function decodeVin(
   };
 }
 
-/** Small enough that other requests are handled between two batches. */
-const BATCH_SIZE = 50;
-
-/** Decodes many valid VINs from the catalog tables, in no particular order. */
-export async function* decodeVins(
+/** Decodes valid VINs from the catalog tables. Similar VINs share their schemas. */
+export async function decodeVins(
   db: Db,
   vins: string[],
-): AsyncGenerator<[vin: string, specs: VinSpecs]> {
-  // Sorted by year code and WMI, a batch needs few schemas.
-  const sortedVins = distinct(vins)
-    .map(vin => vin.charAt(9) + vin)
-    .sort()
-    .map(sortKey => sortKey.slice(1));
-  for (let start = 0; start < sortedVins.length; start += BATCH_SIZE) {
-    const batch = sortedVins.slice(start, start + BATCH_SIZE);
-    for (const { vin, year, make, variants } of await readTables(db, batch)) {
-      yield [vin, { year, make, options: variants.map(toOption) }];
-    }
-  }
+): Promise<Map<string, VinSpecs>> {
+  const cars = await readTables(db, vins);
+  return new Map(
+    cars.map(({ vin, year, make, variants }) => [
+      vin,
+      { year, make, options: variants.map(toOption) },
+    ]),
+  );
 }

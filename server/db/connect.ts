@@ -10,6 +10,7 @@ import {
 import type { Logger } from 'pino';
 import { LIMITS } from '@lotlight/domain/limits';
 import type { Settings } from '../settings';
+import { PENDING_LIST_SETTING } from './pendingList';
 import { READ_SETTINGS, readerOn } from './reader';
 import type { Tables } from './schema';
 import { startWatchdog, WatchedClient } from './watchdog';
@@ -45,7 +46,11 @@ export function connect(settings: Settings, log: Logger) {
   const watchdog = startWatchdog(config);
 
   function openPool(options: PoolConfig, ownSettings: string[] = []) {
-    const sessionSettings = [...lapseSettings(), ...ownSettings];
+    const sessionSettings = [
+      ...lapseSettings(),
+      PENDING_LIST_SETTING,
+      ...ownSettings,
+    ];
     // Unheard, a dropped connection would end the process; the pool replaces it.
     const reportDrop = (err: Error) =>
       log.warn({ err }, 'database connection lost');

@@ -12,10 +12,15 @@ export function rowsOf<T>(
   const names = columns.map(
     key => [key, key.replace(/[A-Z]/g, '_$&').toLowerCase()] as const,
   );
-  const records = rows.map(row =>
-    Object.fromEntries(names.map(([key, name]) => [name, row[key]])),
-  );
-  return sql`jsonb_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+  const records = rows.map(row => {
+    const record: Record<string, unknown> = {};
+    for (const [key, name] of names) {
+      // PostgreSQL reads an omitted key as null, and has less to parse.
+      record[name] = row[key] ?? undefined;
+    }
+    return record;
+  });
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
 }
 
 export const insertRows = <T>(

@@ -1,6 +1,6 @@
 import type { Dealership } from '@lotlight/domain/account';
+import { splitIntoBatches } from '../batches';
 import type { Db } from '../db/connect';
-import { inBatches } from '../import/pace';
 import { BYTE_ORDER_MARK, csvLines, type Cell } from './csv';
 
 export type Column<Row> = [heading: string, cell: (row: Row) => Cell];
@@ -20,7 +20,7 @@ export const defineSheet = <Row extends { id: string }>(sheet: Sheet<Row>) =>
     const columns = sheet.columns(dealership);
     const listed = await sheet.list(db, dealership.id);
     yield BYTE_ORDER_MARK + csvLines([columns.map(([heading]) => heading)]);
-    for (const page of inBatches(listed, PAGE)) {
+    for (const page of splitIntoBatches(listed, PAGE)) {
       const ids = page.map(({ id }) => id);
       const loaded = await sheet.load(db, dealership.id, ids);
       const byId = new Map(loaded.map(row => [row.id, row]));

@@ -62,9 +62,7 @@ export const importCommand = new Command('import')
       const importer = { dealership, userId: null };
       const report = dryRun
         ? await previewImport(db, file, importer)
-        : await db
-            .transaction()
-            .execute(trx => applyImport(trx, file, importer));
+        : await applyImport(db, file, importer);
       return {
         json: { ...report, shown: undefined },
         text: describe(report, dryRun),

@@ -2,6 +2,7 @@ import type { Dealership } from '@lotlight/domain/account';
 import { clockIn, todayIn } from '@lotlight/domain/calendar';
 import { sql } from 'kysely';
 import type { Db } from '../db/connect';
+import { deferPendingListMerge } from '../db/pendingList';
 import { logAccess } from '../dealerships/accessLog';
 import { announce } from '../live/announce';
 import type { Choices } from './fields';
@@ -11,7 +12,7 @@ import { addRows, updateRows } from './plan/batches';
 import { matchRows } from './plan/matcher';
 import type { Pass } from './plan/pipeline';
 import { recallChoices, rememberChoices } from './remembered';
-import { emptyReport, type Report } from './report';
+import { compareRowNumbers, emptyReport, type Report } from './report';
 import { openStockFile, type StockFile } from './stockFile';
 
 export interface Importer {
@@ -37,12 +38,7 @@ export const openFor = (
       : undefined,
   });
 
-async function runPass(
-  db: Db,
-  file: StockFile,
-  importer: Importer,
-  writes: boolean,
-) {
+async function runPass(db: Db, file: StockFile, importer: Importer, trx?: Db) {
   const { id: dealershipId, timeZone } = importer.dealership;
   const verdicts = await matchRows(db, dealershipId, file.rows);
   const report: Report = {
@@ -54,10 +50,10 @@ async function runPass(
   let processedRowCount = 0;
   const pass: Pass = {
     db,
+    trx,
     author: { dealershipId, timeZone, userId: importer.userId, imported: true },
     dater: createDater(clockIn(timeZone)),
     report,
-    writes,
     onRowsProcessed(rowCount) {
       processedRowCount += rowCount;
       importer.onProgress?.(processedRowCount / rows.length);
@@ -67,33 +63,41 @@ async function runPass(
   const newRows = rows.filter(row => !row.vehicleId);
   await updateRows(pass, matchedRows);
   await addRows(pass, newRows);
-  report.skipped.sort((a, b) => a.row - b.row);
-  report.notes.sort((a, b) => a.row - b.row);
+  report.skipped.sort(compareRowNumbers);
+  report.notes.sort(compareRowNumbers);
   return report;
 }
 
 /** What importing the file would do. */
 export const previewImport = (db: Db, file: StockFile, importer: Importer) =>
-  runPass(db, file, importer, false);
+  runPass(db, file, importer);
 
-/** Imports the file inside `trx`. A dealership's imports take turns. */
-export async function applyImport(
-  trx: Db,
+/**
+ * Imports `file` in one transaction, which `beforeCommit` can add to.
+ * The imports of a dealership are serialized.
+ */
+export function applyImport(
+  db: Db,
   file: StockFile,
   importer: Importer,
+  beforeCommit?: (trx: Db, report: Report) => Promise<void>,
 ) {
   const dealershipId = importer.dealership.id;
-  await sql`select pg_advisory_xact_lock(hashtextextended(${`import ${dealershipId}`}, 0))`.execute(
-    trx,
-  );
-  const report = await runPass(trx, file, importer, true);
-  await rememberChoices(trx, dealershipId, file.signature, file.choices);
-  await logAccess(trx, {
-    dealershipId,
-    userId: importer.userId,
-    event: 'import',
-    detail: `Imported a stock file: ${report.added} added, ${report.updated} changed, ${report.skipped.length} skipped`,
+  return db.transaction().execute(async trx => {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${`import ${dealershipId}`}, 0))`.execute(
+      trx,
+    );
+    await deferPendingListMerge(trx);
+    const report = await runPass(db, file, importer, trx);
+    await rememberChoices(trx, dealershipId, file.signature, file.choices);
+    await logAccess(trx, {
+      dealershipId,
+      userId: importer.userId,
+      event: 'import',
+      detail: `Imported a stock file: ${report.added} added, ${report.updated} changed, ${report.skipped.length} skipped`,
+    });
+    await announce(trx, dealershipId, { topic: 'vehicles' });
+    await beforeCommit?.(trx, report);
+    return report;
   });
-  await announce(trx, dealershipId, { topic: 'vehicles' });
-  return report;
 }

@@ -55,6 +55,18 @@ const show = (row: number, car: ArrivingVehicle): ShownCar => ({
   inStockOn: car.inStockOn ?? '',
 });
 
+export const compareRowNumbers = (a: { row: number }, b: { row: number }) =>
+  a.row - b.row;
+
+/** Rows are recorded in any order. `shownCars` keeps those that are first in the file. */
+function addShownCar(shownCars: ShownCar[], car: ShownCar) {
+  const lastShownRow = shownCars[SHOWN_ROWS - 1]?.row ?? Infinity;
+  if (car.row < lastShownRow) {
+    shownCars.push(car);
+    shownCars.sort(compareRowNumbers).splice(SHOWN_ROWS);
+  }
+}
+
 export function recordNotes(report: Report, row: number, notes: string[]) {
   report.notes.push(...notes.map(note => ({ row, note })));
 }
@@ -65,9 +77,7 @@ export function recordAddition(
   car: ArrivingVehicle,
 ) {
   report.added += 1;
-  if (report.added <= SHOWN_ROWS) {
-    report.shown.added.push(show(row, car));
-  }
+  addShownCar(report.shown.added, show(row, car));
 }
 
 export function recordUpdate(
@@ -77,15 +87,13 @@ export function recordUpdate(
   { vehicle, events }: VehicleOutcome,
 ) {
   report.updated += 1;
-  if (report.updated <= SHOWN_ROWS) {
-    const otherFields = events.flatMap(({ type, fields }) =>
-      type === 'status' || type === 'sale' ? type : fields,
-    );
-    report.shown.updated.push({
-      ...show(row, vehicle),
-      before: { priceCents, mileage, otherFields },
-    });
-  }
+  const otherFields = events.flatMap(({ type, fields }) =>
+    type === 'status' || type === 'sale' ? type : fields,
+  );
+  addShownCar(report.shown.updated, {
+    before: { priceCents, mileage, otherFields },
+    ...show(row, vehicle),
+  });
 }
 
 /** Each distinct message once, with the rows that it concerns. */

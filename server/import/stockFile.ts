@@ -7,7 +7,6 @@ import { detectLayout, type Column, type Layout } from './columns/layout';
 import type { Choices, Field } from './fields';
 import { readSheets, type FileSource } from './file/readSheets';
 import { tooLarge, type Row } from './file/table';
-import { mapInTurns } from './pace';
 import { habitsOf } from './rows/habits';
 import { readCar, type CarRow, type SkippedRow } from './rows/readCar';
 import type { Lot } from './rows/RowReader';
@@ -93,17 +92,18 @@ export async function openStockFile(
       : column,
   );
   const layout = { ...found.layout, columns };
-  const habits = await habitsOf(layout, choices, lot, today);
+  const habits = habitsOf(layout, choices, lot, today);
   const shapeProblem = shapeCheck(layout);
   const missing = missingColumns(layout);
   const needsOwner = missing.isUnusable || (!layout.header && !choices.columns);
 
   function readRow(row: Row) {
-    if (isNonDataRow(row, layout)) {
+    const { number, cells } = row;
+    if (isNonDataRow(number, cells, layout)) {
       return [];
     }
     const reason = shapeProblem(row);
-    return reason ? { row: row.number, reason } : readCar(row, habits);
+    return reason ? { row: number, reason } : readCar(row, cells, habits);
   }
 
   return {
@@ -112,6 +112,6 @@ export async function openStockFile(
     choices,
     obstacle: needsOwner ? missing.cause : undefined,
     warnings: [...found.warnings, ...missing.warnings],
-    rows: needsOwner ? [] : (await mapInTurns(layout.rows, readRow)).flat(),
+    rows: needsOwner ? [] : layout.rows.flatMap(readRow),
   };
 }

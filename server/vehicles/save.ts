@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { clockIn } from '@lotlight/domain/calendar';
 import {
   vehicleChangesSchema,
@@ -41,22 +41,26 @@ const EVENT_COLUMNS = [
   'vehicleId',
 ] as const;
 
-async function saveHistory(
+/** Runs `writeVehicles` and inserts the events of `outcomes`, as one statement. */
+async function saveWithHistory(
   trx: Db,
   { dealershipId, userId, imported }: Author,
   outcomes: VehicleOutcome[],
+  writeVehicles: RawBuilder<unknown>,
 ) {
   const rows = outcomes.flatMap(({ vehicle, events }) =>
     events.map(event => ({
-      ...event,
       dealershipId,
       userId,
       imported,
       vehicleId: vehicle.id,
       at: vehicle.updatedAt,
+      ...event,
     })),
   );
-  await insertRows('vehicleEvents', EVENT_COLUMNS, rows).execute(trx);
+  await sql`
+    with written as (${writeVehicles})
+    ${insertRows('vehicleEvents', EVENT_COLUMNS, rows)}`.execute(trx);
 }
 
 /** Adds cars with their history, and gives a stock number to each that has none. */
@@ -81,9 +85,21 @@ export async function addVehicles(
     return createVehicle(car, identity, clock);
   });
   const vehicles = outcomes.map(({ vehicle }) => vehicle);
-  await insertRows('vehicles', [...FIXED, ...CHANGING], vehicles).execute(trx);
-  await saveHistory(trx, author, outcomes);
+  const insert = insertRows('vehicles', [...FIXED, ...CHANGING], vehicles);
+  await saveWithHistory(trx, author, outcomes, insert);
   return vehicles;
+}
+
+const LARGE_COLUMNS = ['specs', 'features', 'description'];
+
+/** `CHANGING` without the large columns that no outcome changes, as in a repricing. */
+function getColumnsToUpdate(outcomes: VehicleOutcome[]) {
+  const changedFields = new Set(
+    outcomes.flatMap(({ events }) => events).flatMap(({ fields }) => fields),
+  );
+  return CHANGING.filter(
+    column => changedFields.has(column) || !LARGE_COLUMNS.includes(column),
+  );
 }
 
 /** Saves what became of cars that `trx` has locked, with their history. */
@@ -97,10 +113,11 @@ export async function saveChanges(
     return;
   }
   const vehicles = changed.map(({ vehicle }) => vehicle);
-  await sql`
-    update vehicles set (${columnList(CHANGING)}) = (${columnList(CHANGING, 'changed.')})
-    from ${rowsOf('vehicles', ['id', ...CHANGING], vehicles)} changed
+  const columns = getColumnsToUpdate(changed);
+  const update = sql`
+    update vehicles set (${columnList(columns)}) = (${columnList(columns, 'changed.')})
+    from ${rowsOf('vehicles', ['id', ...columns], vehicles)} changed
     where vehicles.id = changed.id and vehicles.dealership_id = ${author.dealershipId}
-      and vehicles.id = any (${vehicles.map(({ id }) => id)})`.execute(trx);
-  await saveHistory(trx, author, changed);
+      and vehicles.id = any (${vehicles.map(({ id }) => id)})`;
+  await saveWithHistory(trx, author, changed, update);
 }

@@ -9,18 +9,16 @@ export interface Series {
   imported: boolean;
 }
 
-/** Makes other writers of the series wait for `trx`, and gives its last number. */
+/** Makes other writers of the series wait for `trx`. */
 export async function lockSeries(trx: Db, { dealershipId, imported }: Series) {
   const letter = letterFor(imported);
-  const { lastNumber } = await trx
+  await trx
     .insertInto('stockSeries')
     .values({ dealershipId, letter })
     .onConflict(conflict =>
       conflict.columns(['dealershipId', 'letter']).doUpdateSet({ letter }),
     )
-    .returning('lastNumber')
-    .executeTakeFirstOrThrow();
-  return lastNumber;
+    .execute();
 }
 
 /** The next numbers that no car of the dealership has, and that are not among `reserved`. */
@@ -35,10 +33,13 @@ export async function assignStockNumbers(
   }
   const { dealershipId } = series;
   const letter = letterFor(series.imported);
-  const lastNumber = await lockSeries(trx, series);
+  await lockSeries(trx, series);
+  // One statement reads and advances the series, because calls in `trx` can overlap.
   const { rows } = await sql<{ number: number }>`
     with recursive candidates (number) as (
-      select ${lastNumber + 1}::integer union all select number + 1 from candidates
+      select last_number + 1 from stock_series
+      where dealership_id = ${dealershipId} and letter = ${letter}
+      union all select number + 1 from candidates
     ), free as (
       select number from candidates
       where ${letter}::text || number <> all (${reserved.map(taken => taken.toUpperCase())})

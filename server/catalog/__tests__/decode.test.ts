@@ -116,10 +116,7 @@ it('decodes any VIN, the same in a batch as alone', async () => {
       .map(([start, rest]) => vinOf((start + rest).slice(0, 8), rest.slice(5))),
     150,
   );
-  const batch = new Map();
-  for await (const [vin, specs] of decodeVins(server.db, vins)) {
-    batch.set(vin, specs);
-  }
+  const batch = await decodeVins(server.db, vins);
   expect([...batch.values()].some(car => car.options.length > 0)).toBe(true);
   for (const vin of vins) {
     expect(vinSpecsSchema.parse(batch.get(vin))).toEqual(await decode(vin));

@@ -50,9 +50,20 @@ function inSet(set: string, character: string): boolean {
   return false;
 }
 
-/** A key is a prefix in which `*` is any character and `[A-C]` one of a set. */
-export function keyMatches(key: string, subject: string): boolean {
-  for (let at = 0, position = 0; at < key.length; at++, position++) {
+/**
+ * A key is a prefix in which `*` is any character and `[A-C]` one of a set.
+ * At most `maxLength` characters of `subject` are compared.
+ */
+export function keyMatches(
+  key: string,
+  subject: string,
+  maxLength = key.length,
+): boolean {
+  for (
+    let at = 0, position = 0;
+    at < key.length && position < maxLength;
+    at++, position++
+  ) {
     const character = subject[position];
     if (character === undefined) {
       return false;
@@ -70,6 +81,21 @@ export function keyMatches(key: string, subject: string): boolean {
   return true;
 }
 
+const PREFIX_LENGTH = 2;
+
+// A schema has thousands of patterns, and the VINs of a batch share few prefixes.
+const prefixCaches = new WeakMap<Schema, Map<string, Pattern[]>>();
+
+function findMatchingPatterns(schema: Schema, subject: string) {
+  const prefix = subject.slice(0, PREFIX_LENGTH);
+  const cache = prefixCaches.get(schema) ?? new Map<string, Pattern[]>();
+  const candidates =
+    cache.get(prefix) ??
+    schema.patterns.filter(([key]) => keyMatches(key, prefix, PREFIX_LENGTH));
+  prefixCaches.set(schema, cache.set(prefix, candidates));
+  return candidates.filter(([key]) => keyMatches(key, subject));
+}
+
 export const covers = (schema: Omit<Schema, 'patterns'>, year: number) =>
   schema.firstYear <= year && year <= (schema.lastYear ?? year);
 
@@ -84,9 +110,12 @@ export function matchPatterns(vin: string, schemas: Schema[]): Match {
   const subject = `${vin.slice(3, 8)}|${vin.slice(9)}`;
   const hits = schemas
     .flatMap(schema =>
-      schema.patterns
-        .filter(pattern => keyMatches(pattern[0], subject))
-        .map(([, element, value, rank]) => ({ schema, element, value, rank })),
+      findMatchingPatterns(schema, subject).map(([, element, value, rank]) => ({
+        schema,
+        element,
+        value,
+        rank,
+      })),
     )
     .sort((a, b) => b.schema.firstYear - a.schema.firstYear || b.rank - a.rank);
   const own = hits.find(hit => hit.element === 'model')?.schema;
@@ -97,5 +126,5 @@ export function matchPatterns(vin: string, schemas: Schema[]): Match {
   for (const { schema, element, value } of hits) {
     ((schema === own ? facts : borrowed)[element] ??= []).push(value);
   }
-  return { facts: { ...borrowed, ...facts }, filing: own?.patterns ?? [] };
+  return { facts: Object.assign(borrowed, facts), filing: own?.patterns ?? [] };
 }

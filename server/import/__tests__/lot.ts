@@ -13,12 +13,8 @@ export async function addImporter(server, dealershipFields?) {
   return {
     ...owner,
     preview: async rows => previewImport(db, await open(rows), importer),
-    async import(rows, onProgress?) {
-      const file = await open(rows);
-      return db
-        .transaction()
-        .execute(trx => applyImport(trx, file, { ...importer, onProgress }));
-    },
+    import: async (rows, onProgress?) =>
+      applyImport(db, await open(rows), { ...importer, onProgress }),
     cars: () =>
       selectVehicles(db, dealership.id)
         .orderBy('stockNumber')

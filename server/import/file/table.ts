@@ -9,10 +9,10 @@ export class Row {
   readonly width: number;
   readonly #packed: Buffer;
 
-  constructor(number: number, cells: string[]) {
+  constructor(number: number, cells: string[], json?: Buffer) {
     this.number = number;
     this.width = cells.length;
-    this.#packed = Buffer.from(JSON.stringify(cells));
+    this.#packed = json ?? Buffer.from(JSON.stringify(cells));
   }
 
   get cells(): string[] {
@@ -40,7 +40,8 @@ export class Table {
     this.name = name;
   }
 
-  add(cells: string[]) {
+  /** `json` is `cells` as JSON, if the caller already has it. */
+  add(cells: string[], json?: Buffer) {
     this.rowsSeen += 1;
     this.#cellCount += cells.length;
     if (cells.length > LIMITS.importColumns) {
@@ -50,7 +51,7 @@ export class Table {
       throw tooLarge(`${groupDigits(LIMITS.importCells)} cells`);
     }
     if (cells.some(cell => /\S/.test(cell))) {
-      this.rows.push(new Row(this.rowsSeen, cells));
+      this.rows.push(new Row(this.rowsSeen, cells, json));
     }
     if (this.rows.length > LIMITS.importRows + HEADER_ROWS) {
       throw tooLarge(`${groupDigits(LIMITS.importRows)} rows`);

@@ -1,17 +1,19 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import type { Readable } from 'node:stream';
-import { finished } from 'node:stream/promises';
+import { execFile, type ExecFileException } from 'node:child_process';
+import { promisify } from 'node:util';
 import { Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
+import { groupDigits } from '@lotlight/domain/numbers';
 import { fromBufferPromise } from 'yauzl';
 import { megabytes } from '../../http/upload';
 import { serverPath } from '../../paths';
 import { Table, tooLarge } from './table';
 
-const READER_HEAP_MB = 256;
+const READER_HEAP_LIMITS = [
+  '--max-old-space-size=256',
+  '--max-semi-space-size=2',
+];
 const READER_TIMEOUT_MS = 60_000;
+const UNPACKED_LIMIT = `${megabytes(LIMITS.importUnpackedBytes)} once unpacked`;
 
 const notAWorkbook = () =>
   new Refusal(
@@ -19,8 +21,8 @@ const notAWorkbook = () =>
     "The file is damaged, or isn't an Excel workbook. Save it as .xlsx or CSV and try again.",
   );
 
-/** Unpacks to nowhere: yauzl stops at an entry that outgrows its stated size. */
-async function checkUnpackedSize(bytes: Buffer) {
+/** The reader process verifies that these sizes are true. */
+async function checkStatedSizes(bytes: Buffer) {
   const zip = await fromBufferPromise(bytes);
   if (zip.entryCount > LIMITS.importZipEntries) {
     throw tooLarge(`${LIMITS.importZipEntries} parts`);
@@ -29,55 +31,71 @@ async function checkUnpackedSize(bytes: Buffer) {
   for await (const entry of zip.eachEntry()) {
     total += entry.uncompressedSize;
     if (total > LIMITS.importUnpackedBytes) {
-      throw tooLarge(`${megabytes(LIMITS.importUnpackedBytes)} once unpacked`);
+      throw tooLarge(UNPACKED_LIMIT);
     }
-    await finished((await zip.openReadStreamPromise(entry)).resume());
   }
 }
 
-async function collectSheets(input: Readable) {
+function toRefusal({ code, signal }: ExecFileException) {
+  if (code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') {
+    return tooLarge(UNPACKED_LIMIT);
+  }
+  if (signal) {
+    return tooLarge('can be read at once');
+  }
+  return typeof code === 'number' ? notAWorkbook() : undefined;
+}
+
+/** Returns the output of printWorkbook.js for `bytes`. */
+async function runReader(bytes: Buffer): Promise<Buffer> {
+  const reader = promisify(execFile)(
+    process.execPath,
+    [...READER_HEAP_LIMITS, serverPath('import/file/printWorkbook.js')],
+    {
+      encoding: 'buffer',
+      // Cells can share a string, so the output can far exceed the archive's sizes.
+      maxBuffer: LIMITS.importUnpackedBytes,
+      timeout: READER_TIMEOUT_MS,
+      env: {},
+    },
+  );
+  // A reader that exits early closes the pipe; its exit status is the error.
+  reader.child.stdin?.on('error', () => {}).end(bytes);
+  const { stdout } = await reader.catch((error: ExecFileException) => {
+    throw toRefusal(error) ?? error;
+  });
+  return stdout;
+}
+
+function* splitLines(output: Buffer) {
+  for (let start = 0; start < output.length;) {
+    const end = output.indexOf('\n', start) + 1 || output.length;
+    yield output.subarray(start, end);
+    start = end;
+  }
+}
+
+function parseSheets(readerOutput: Buffer) {
   const sheets: Table[] = [];
-  for await (const line of createInterface({ input })) {
-    const value: string | string[] = JSON.parse(line);
+  for (const line of splitLines(readerOutput)) {
+    if (line.length > LIMITS.importRowLength) {
+      throw tooLarge(
+        `${groupDigits(LIMITS.importRowLength)} characters in a row`,
+      );
+    }
+    const value: string | string[] = JSON.parse(line.toString());
     if (typeof value === 'string') {
       sheets.push(new Table(value));
     } else {
-      sheets.at(-1)?.add(value);
+      sheets.at(-1)?.add(value, line);
     }
   }
   return sheets;
 }
 
-async function runReader(bytes: Buffer): Promise<Table[]> {
-  const reader = spawn(
-    process.execPath,
-    [
-      `--max-old-space-size=${READER_HEAP_MB}`,
-      serverPath('import/file/printWorkbook.js'),
-    ],
-    { stdio: ['pipe', 'pipe', 'ignore'], timeout: READER_TIMEOUT_MS, env: {} },
-  );
-  try {
-    const [sheets] = await Promise.all([
-      collectSheets(reader.stdout),
-      finished(reader.stdin.end(bytes), { readable: false }),
-      once(reader, 'close'),
-    ]);
-    if (reader.signalCode) {
-      throw tooLarge('can be read at once');
-    }
-    if (reader.exitCode !== 0) {
-      throw notAWorkbook();
-    }
-    return sheets;
-  } finally {
-    reader.kill();
-  }
-}
-
 export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
-  await checkUnpackedSize(bytes).catch((error: unknown) => {
+  await checkStatedSizes(bytes).catch((error: unknown) => {
     throw error instanceof Refusal ? error : notAWorkbook();
   });
-  return runReader(bytes);
+  return parseSheets(await runReader(bytes));
 }

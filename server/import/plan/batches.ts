@@ -1,34 +1,36 @@
 import type { ArrivingVehicle } from '@lotlight/domain/vehicleChange';
+import { wmiOf } from '@lotlight/domain/vin';
 import { sql } from 'kysely';
 import type { Db } from '../../db/connect';
 import { selectVehicles } from '../../vehicles/read';
 import { addVehicles, saveChanges } from '../../vehicles/save';
-import { mapInTurns } from '../pace';
 import { recordAddition, recordNotes, recordUpdate } from '../report';
 import type { Essentials } from '../rows/readCar';
 import { planAddition } from './addition';
 import type { MatchedRow } from './matcher';
 import { runPipeline, type Pass } from './pipeline';
 import { planUpdate } from './update';
-import { completeFromVin, lookUpVins, type VinFacts } from './vinFacts';
+import { completeFromVin, lookUpVins } from './vinFacts';
 
-const BATCHES_BEFORE_ANALYZE = 20;
+const MIN_ROWS_FOR_ANALYZE = 1_000;
 
 /** A row of Lotlight's own export is imported unchanged, including empty specs. */
 const needsDecoding = (values: Essentials) => !values.ownId;
 
-async function planAdditions(
-  { dater, report }: Pass,
-  rows: MatchedRow[],
-  decodedVins: Map<string, VinFacts>,
-) {
-  const cars = await mapInTurns(rows, ({ row, readAll }) => {
+async function planAdditions({ db, dater, report }: Pass, rows: MatchedRow[]) {
+  const decodedVins = await lookUpVins(
+    db,
+    rows.map(row => row.values).filter(needsDecoding),
+  );
+  return rows.flatMap(({ row, readAll }) => {
     const { values, notes } = readAll();
     const decoded = decodedVins.get(values.vin ?? '');
-    const completed = decoded
-      ? completeFromVin(values, decoded)
-      : { values, notes: [] };
-    const car = planAddition(completed.values, dater);
+    if (decoded) {
+      const completed = completeFromVin(values, decoded);
+      Object.assign(values, completed.resolvedValues);
+      notes.push(...completed.notes);
+    }
+    const car = planAddition(values, dater);
     if (typeof car === 'string') {
       report.skipped.push({ row, reason: car });
       return [];
@@ -36,28 +38,27 @@ async function planAdditions(
     recordAddition(report, row, car);
     recordNotes(report, row, [
       ...notes,
-      ...completed.notes,
       ...(car.priceCents === 0
         ? ['No price is given, so the car shows "No price"']
         : []),
     ]);
     return car;
   });
-  return cars.flat();
 }
 
-async function planUpdates(
-  { db, author, dater, report, writes }: Pass,
-  rows: MatchedRow[],
-) {
+function selectMatchedVehicles(db: Db, { author }: Pass, rows: MatchedRow[]) {
   const ids = rows.map(row => row.vehicleId);
-  const cars = await selectVehicles(db, author.dealershipId)
-    .where(sql<boolean>`id = any(${ids}::uuid[])`)
-    .$if(writes, query => query.forNoKeyUpdate())
-    .execute();
+  return selectVehicles(db, author.dealershipId).where(
+    sql<boolean>`id = any(${ids}::uuid[])`,
+  );
+}
+
+async function planUpdates(pass: Pass, rows: MatchedRow[]) {
+  const { db, dater, report } = pass;
+  const cars = await selectMatchedVehicles(db, pass, rows).execute();
   const byId = new Map(cars.map(car => [car.id, car]));
 
-  const outcomes = await mapInTurns(rows, ({ row, readAll, vehicleId }) => {
+  return rows.flatMap(({ row, readAll, vehicleId }) => {
     const { values, notes } = readAll();
     const car = byId.get(vehicleId ?? '');
     if (!car || car.removedAt) {
@@ -76,7 +77,6 @@ async function planUpdates(
     recordUpdate(report, row, car, outcome);
     return outcome;
   });
-  return outcomes.flat();
 }
 
 /**
@@ -86,31 +86,45 @@ async function planUpdates(
 const refreshStatistics = (db: Db) =>
   sql`analyze (skip_locked) vehicles (dealership_id, id)`.execute(db);
 
+/** VINs with the same WMI are decoded from the same schemas. */
+const getWmi = ({ vin }: Essentials) => vin && wmiOf(vin);
+
+/** Saving a batch updates the running totals of each date in it. */
+const getInStockDate = ({ inStockOn, ageDays }: Essentials) =>
+  inStockOn ?? ageDays;
+
 export async function addRows(pass: Pass, rows: MatchedRow[]) {
-  const decodedVins = await lookUpVins(
-    pass.db,
-    rows.map(row => row.values).filter(needsDecoding),
-  );
-  const plan = (batch: MatchedRow[]) => planAdditions(pass, batch, decodedVins);
-  let batchCount = 0;
-  async function save(cars: ArrivingVehicle[]) {
-    await addVehicles(pass.db, pass.author, cars);
-    batchCount += 1;
-    if (batchCount === BATCHES_BEFORE_ANALYZE) {
-      await refreshStatistics(pass.db);
-    }
-  }
+  let needsAnalyze = rows.length >= MIN_ROWS_FOR_ANALYZE;
+  const stages = {
+    getGroupKey: getWmi,
+    plan: (batch: MatchedRow[]) => planAdditions(pass, batch),
+    async save(trx: Db, cars: ArrivingVehicle[]) {
+      await addVehicles(trx, pass.author, cars);
+      if (needsAnalyze) {
+        needsAnalyze = false;
+        await refreshStatistics(trx);
+      }
+    },
+  };
 
   const numberedRows = rows.filter(row => row.values.stockNumber);
   const unnumberedRows = rows.filter(row => !row.values.stockNumber);
-  await runPipeline(pass, numberedRows, { plan, save, concurrency: 2 });
-  // Stock numbers are assigned last and by one worker, so that each is unique.
-  await runPipeline(pass, unnumberedRows, { plan, save, concurrency: 1 });
+  await runPipeline(pass, numberedRows, stages);
+  // Stock numbers are assigned last, so that none repeats one in the file.
+  await runPipeline(pass, unnumberedRows, stages);
 }
 
-export const updateRows = (pass: Pass, rows: MatchedRow[]) =>
-  runPipeline(pass, rows, {
+export async function updateRows(pass: Pass, rows: MatchedRow[]) {
+  // Once locked, the vehicles can be read outside the transaction.
+  if (pass.trx) {
+    await selectMatchedVehicles(pass.trx, pass, rows)
+      .clearSelect()
+      .forNoKeyUpdate()
+      .execute();
+  }
+  await runPipeline(pass, rows, {
+    getGroupKey: getInStockDate,
     plan: batch => planUpdates(pass, batch),
-    save: outcomes => saveChanges(pass.db, pass.author, outcomes),
-    concurrency: 2,
+    save: (trx, outcomes) => saveChanges(trx, pass.author, outcomes),
   });
+}

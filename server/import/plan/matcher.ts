@@ -1,6 +1,5 @@
 import { vehicleTitle } from '@lotlight/domain/vehicle';
 import type { Db } from '../../db/connect';
-import { mapInTurns } from '../pace';
 import type { CarRow, Essentials, SkippedRow } from '../rows/readCar';
 import {
   duplicateKey,
@@ -44,7 +43,7 @@ function keyUnder({ keys }: MatchRule, car: KnownCar | Essentials) {
 
 function skipDuplicates(rows: Verdict[]) {
   const firstRows = new Map<string, number>();
-  return mapInTurns(rows, (row): Verdict => {
+  return rows.map((row): Verdict => {
     const key = 'values' in row && duplicateKey(row.values);
     if (!key) {
       return row;
@@ -61,21 +60,17 @@ function skipDuplicates(rows: Verdict[]) {
 }
 
 /** Takes each car that it matches out of `freeCars`. */
-async function applyRule(
-  rule: MatchRule,
-  rows: Verdict[],
-  freeCars: Set<KnownCar>,
-) {
+function applyRule(rule: MatchRule, rows: Verdict[], freeCars: Set<KnownCar>) {
   const carsByKey = new Map<string, KnownCar[]>();
-  await mapInTurns(freeCars, car => {
+  for (const car of freeCars) {
     const key = keyUnder(rule, car);
     const sharing = carsByKey.get(key) ?? [];
     sharing.push(car);
     carsByKey.set(key, sharing);
-  });
+  }
   carsByKey.delete('');
 
-  return mapInTurns(rows, (row): Verdict => {
+  return rows.map((row): Verdict => {
     if (!isUnmatched(row)) {
       return row;
     }
@@ -113,10 +108,10 @@ export async function matchRows(
     .where('dealershipId', '=', dealershipId)
     .execute();
   const freeCars = new Set(cars.sort((a, b) => standing(a) - standing(b)));
-  let rows = await skipDuplicates(fileRows);
+  let rows = skipDuplicates(fileRows);
   for (const rule of MATCH_RULES) {
     if (freeCars.size > 0 && rows.some(isUnmatched)) {
-      rows = await applyRule(rule, rows, freeCars);
+      rows = applyRule(rule, rows, freeCars);
     }
   }
   return rows;

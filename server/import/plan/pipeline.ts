@@ -1,64 +1,72 @@
+import { splitIntoBatches } from '../../batches';
 import type { Db } from '../../db/connect';
+import { mergePendingList } from '../../db/pendingList';
 import type { Author } from '../../vehicles/save';
-import { inBatches } from '../pace';
-import type { Report } from '../report';
+import { compareRowNumbers, type Report } from '../report';
+import type { Essentials } from '../rows/readCar';
 import type { Dater } from './addition';
 import type { MatchedRow } from './matcher';
 
 /** One pass over a file. A preview takes every step but the writing. */
 export interface Pass {
+  /** For reads, so that they do not queue behind the writes of `trx`. */
   db: Db;
+  /** Undefined in a preview. */
+  trx: Db | undefined;
   author: Author;
   dater: Dater;
   report: Report;
-  writes: boolean;
   onRowsProcessed(rowCount: number): void;
 }
 
+type GetGroupKey = (values: Essentials) => string | number | undefined;
+
 interface Stages<Plan> {
+  /** Rows with the same key are cheaper to process in one batch. */
+  getGroupKey: GetGroupKey;
   plan(batch: MatchedRow[]): Promise<Plan>;
-  save(plan: Plan): Promise<void>;
-  /** With 2, the next batch is planned while PostgreSQL saves the previous one. */
-  concurrency: 1 | 2;
+  save(trx: Db, plan: Plan): Promise<void>;
 }
 
-// Serializing a batch blocks the event loop, so a larger one delays other requests.
-const BATCH_SIZE = 50;
+export const BATCH_SIZE = 500;
 
-/**
- * Saving a batch updates the running totals of each date in it, so rows are grouped
- * by date. The first batch stays in file order, because the preview shows its rows.
- */
-function groupByInStockDate(rows: MatchedRow[]) {
-  const rowsByDate = new Map<string | number | undefined, MatchedRow[]>();
-  for (const row of rows.slice(BATCH_SIZE)) {
-    const date = row.values.inStockOn ?? row.values.ageDays;
-    const group = rowsByDate.get(date) ?? [];
+/** One batch is planned while PostgreSQL saves a second and indexes a third. */
+const CONCURRENCY = 3;
+
+/** `rows`, reordered so that those with the same key are adjacent. */
+function groupRows(rows: MatchedRow[], getGroupKey: GetGroupKey) {
+  const rowsByKey = new Map<unknown, MatchedRow[]>();
+  for (const row of rows) {
+    const key = getGroupKey(row.values);
+    const group = rowsByKey.get(key) ?? [];
     group.push(row);
-    rowsByDate.set(date, group);
+    rowsByKey.set(key, group);
   }
-  return [rows.slice(0, BATCH_SIZE), ...rowsByDate.values()].flat();
+  return [...rowsByKey.values()].flat();
 }
 
-/** Plans `rows` one batch at a time, and saves each batch if `pass.writes`. */
+/** Plans `rows` in batches, and saves each batch if `pass.trx` is set. */
 export async function runPipeline<Plan>(
-  pass: Pass,
+  { db, trx, onRowsProcessed }: Pass,
   rows: MatchedRow[],
-  { plan, save, concurrency }: Stages<Plan>,
+  { getGroupKey, plan, save }: Stages<Plan>,
 ) {
+  // Sequential: batches that were planned at once would reach PostgreSQL in bursts.
   async function* planBatches() {
-    for (const batch of inBatches(groupByInStockDate(rows), BATCH_SIZE)) {
-      yield await plan(batch);
-      pass.onRowsProcessed(batch.length);
+    const groupedRows = groupRows(rows, getGroupKey);
+    for (const batch of splitIntoBatches(groupedRows, BATCH_SIZE)) {
+      yield await plan(batch.sort(compareRowNumbers));
+      onRowsProcessed(batch.length);
     }
   }
 
   // The workers share this iterator. An error in one closes it for all.
   const plannedBatches = planBatches();
-  const workers = Array.from({ length: concurrency }, async () => {
+  const workers = Array.from({ length: CONCURRENCY }, async () => {
     for await (const plannedBatch of plannedBatches) {
-      if (pass.writes) {
-        await save(plannedBatch);
+      if (trx) {
+        await save(trx, plannedBatch);
+        await mergePendingList(db);
       }
     }
   });

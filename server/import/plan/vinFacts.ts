@@ -21,7 +21,7 @@ export async function lookUpVins(db: Db, cars: Essentials[]) {
     cars.flatMap(({ vin, trim }) => (vin ? [[vin, trim]] : [])),
   );
   const facts = new Map<string, VinFacts>();
-  for await (const [vin, decoded] of decodeVins(db, [...trims.keys()])) {
+  for (const [vin, decoded] of await decodeVins(db, [...trims.keys()])) {
     facts.set(vin, {
       year: decoded.year,
       make: decoded.make,
@@ -121,14 +121,13 @@ export function completeFromVin(values: RowValues, decoded: VinFacts) {
   ) {
     specs.engine = known.engine;
   }
-  return {
-    notes,
-    values: {
-      ...values,
-      ...resolveModelAndTrim(values, models),
-      year: values.year ?? only(years) ?? undefined,
-      make,
-      specs: { ...values.specs, ...specs },
-    },
+  const { model, trim } = resolveModelAndTrim(values, models);
+  const resolvedValues = {
+    year: values.year ?? only(years) ?? undefined,
+    make,
+    model,
+    trim,
+    specs: { ...values.specs, ...specs },
   };
+  return { resolvedValues, notes };
 }

@@ -4,7 +4,6 @@ import { marksOf } from '../cells/units';
 import { matchHeading, unitsOf } from '../columns/heading';
 import type { Layout } from '../columns/layout';
 import { FIELDS, type Choices, type DateOrder, type Field } from '../fields';
-import { mapInTurns } from '../pace';
 import type { Habits, Lot, Source } from './RowReader';
 
 /** A column that only the owner could place comes after the ones known by name. */
@@ -21,12 +20,12 @@ function sourcesFor(field: Field, { columns }: Layout): Source[] {
 }
 
 /** One unmistakable date or number settles how the whole file writes them. */
-export async function habitsOf(
+export function habitsOf(
   layout: Layout,
   choices: Choices,
   lot: Lot,
   today: string,
-): Promise<Habits> {
+): Habits {
   const sources = new Map(
     FIELDS.map(field => [field, sourcesFor(field, layout)]),
   );
@@ -37,14 +36,14 @@ export async function habitsOf(
   const numberColumns = columnsOf('price', 'soldPrice', 'mileage');
   const proven = new Set<DateOrder | undefined>();
   let dotsGroup = false;
-  await mapInTurns(layout.rows, ({ cells }) => {
+  for (const { cells } of layout.rows) {
     dateColumns.forEach(index =>
       proven.add(provenOrder(cells[index]?.trim() ?? '')),
     );
     dotsGroup ||= numberColumns.some(index =>
       groupsWithDots(cells[index] ?? ''),
     );
-  });
+  }
   const orders = [...proven].filter(Boolean);
 
   return {

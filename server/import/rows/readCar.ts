@@ -17,18 +17,19 @@ const readEssentials = (row: RowReader) => ({
   ...readDates(row),
 });
 
-const readDetails = (row: RowReader) => ({
+const readValues = (row: RowReader, essentials: Essentials) => ({
   status: readStatus(row),
   specs: specsOf(row),
   features: featuresOf(row),
   interiorColor: row.line('interiorColor', calmWords),
   description: row.text('description', LIMITS.description, paragraphs),
+  ...essentials,
 });
 
 export type Essentials = ReturnType<typeof readEssentials>;
 
 /** What a row says. A blank cell, or a zero, says nothing and is undefined. */
-export type RowValues = Essentials & ReturnType<typeof readDetails>;
+export type RowValues = ReturnType<typeof readValues>;
 
 export interface CarRow {
   row: number;
@@ -42,8 +43,13 @@ export interface SkippedRow {
   reason: string;
 }
 
-export function readCar(row: Row, habits: Habits): CarRow | SkippedRow {
-  const reader = new RowReader(row.cells, habits);
+/** `cells` is `row.cells`, which is slow to unpack. */
+export function readCar(
+  row: Row,
+  cells: string[],
+  habits: Habits,
+): CarRow | SkippedRow {
+  const reader = new RowReader(cells, habits);
   const values = readEssentials(reader);
   const { problems, notes } = reader;
   if (problems.length > 0) {
@@ -55,7 +61,7 @@ export function readCar(row: Row, habits: Habits): CarRow | SkippedRow {
     readAll() {
       const rest = new RowReader(row.cells, habits);
       return {
-        values: Object.assign(readDetails(rest), values),
+        values: readValues(rest, values),
         notes: [...notes, ...rest.notes],
       };
     },

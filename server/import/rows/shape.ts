@@ -17,7 +17,8 @@ const identifiesVehicle = (cell: string) =>
 
 /** Whether the row is a summary, a separator line or a repeated header. */
 export function isNonDataRow(
-  { number, cells }: Row,
+  rowNumber: number,
+  cells: string[],
   { header }: Layout,
 ): boolean {
   const first = cells.find(cell => /[\p{L}\d]/u.test(cell));
@@ -38,7 +39,7 @@ export function isNonDataRow(
   ) {
     throw new Refusal(
       'invalid',
-      `Row ${number} starts another table, with other columns. Save each table as its own file.`,
+      `Row ${rowNumber} starts another table, with other columns. Save each table as its own file.`,
     );
   }
   return true;

@@ -1,0 +1,15 @@
+import { sql } from 'kysely';
+import type { Db } from './connect';
+
+// A GIN index appends new entries to a pending list, which every search scans.
+// The writer that finds the list over its limit merges it into the index.
+
+export const PENDING_LIST_SETTING = "gin_pending_list_limit='128kB'";
+
+/** Merging is a third of a bulk write's time, so `trx` leaves it to `mergePendingList`. */
+export const deferPendingListMerge = (trx: Db) =>
+  sql`set local gin_pending_list_limit = '4MB'`.execute(trx);
+
+/** Also merges the entries of uncommitted transactions. */
+export const mergePendingList = (db: Db) =>
+  sql`select gin_clean_pending_list('vehicles_search')`.execute(db);

@@ -1,0 +1,3 @@
+-- The limit becomes a session setting, so that an import can raise it for its own transaction.
+-- See server/db/pendingList.ts.
+alter index vehicles_search reset (gin_pending_list_limit);
