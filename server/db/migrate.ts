@@ -1,10 +1,19 @@
 import { readdir, readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Migrator, sql, type Migration } from 'kysely';
+import { DatabaseError } from 'pg';
 import { serverPath } from '../paths';
 import type { Db } from './connect';
 
+// Queries queue behind a migration that waits for a lock. An import that holds the lock
+// also reads on other connections, so it can only finish if the migration backs off.
+const LOCK_TIMEOUT_MS = 250;
+const RETRY_DELAY_MS = 1_000;
+const LOCK_NOT_AVAILABLE = '55P03';
+
 const fromFile = (file: string): Migration => ({
   async up(db) {
+    await sql`set local lock_timeout = ${sql.lit(LOCK_TIMEOUT_MS)}`.execute(db);
     await sql
       .raw(await readFile(serverPath('migrations', file), 'utf8'))
       .execute(db);
@@ -20,9 +29,16 @@ async function getMigrations() {
   );
 }
 
+const isLockTimeout = (error: unknown) =>
+  error instanceof DatabaseError && error.code === LOCK_NOT_AVAILABLE;
+
 export async function migrate(db: Db) {
   const migrator = new Migrator({ db, provider: { getMigrations } });
-  const { error } = await migrator.migrateToLatest();
+  let { error } = await migrator.migrateToLatest();
+  while (isLockTimeout(error)) {
+    await sleep(RETRY_DELAY_MS);
+    ({ error } = await migrator.migrateToLatest());
+  }
   if (error) {
     throw error;
   }
