@@ -221,6 +221,16 @@ test.each([
   ['a zip bomb', bomb, 'once unpacked'],
   ['a zip bomb that lies about its size', () => understated(bomb()), 'damaged'],
   [
+    'a workbook that repeats one long shared string',
+    () => workbook(Array(4_000).fill(['x'.repeat(30_000)])),
+    'once unpacked',
+  ],
+  [
+    'a workbook with an overlong row',
+    () => workbook([HEADER, HEADER.map(() => 'x'.repeat(30_000))]),
+    '250,000 characters in one row',
+  ],
+  [
     'a sheet with a cell in its far corner',
     () =>
       withSheetXml(xml =>

@@ -4,7 +4,8 @@ import { LIMITS } from '@lotlight/domain/limits';
 import { DecodeStream } from 'encoding-sniffer';
 import { megabytes } from '../../http/upload';
 import { readDelimited } from './delimited';
-import { tooLarge, type Table } from './table';
+import { limitBytes } from './limitBytes';
+import type { Table } from './table';
 import { readWorkbook } from './workbook';
 
 const ZIP = 'PK\x03\x04';
@@ -20,17 +21,6 @@ const OTHER_FORMATS: [RegExp, string][] = [
 
 /** Gives a file's bytes from the start, in chunks of some tens of kilobytes. */
 export type FileSource = () => AsyncIterable<Buffer>;
-
-async function* withinLimit(source: FileSource) {
-  let size = 0;
-  for await (const chunk of source()) {
-    size += chunk.length;
-    if (size > LIMITS.importBytes) {
-      throw tooLarge(megabytes(LIMITS.importBytes));
-    }
-    yield chunk;
-  }
-}
 
 async function openingOf(source: FileSource) {
   for await (const chunk of source()) {
@@ -51,7 +41,9 @@ export async function readSheets(
       `The file is ${format}. Export or save the stock list as CSV or .xlsx.`,
     );
   }
-  const bytes = Readable.from(withinLimit(source));
+  const bytes = Readable.from(
+    limitBytes(source(), LIMITS.importBytes, megabytes(LIMITS.importBytes)),
+  );
   if (opening.startsWith(ZIP)) {
     return readWorkbook(Buffer.concat(await bytes.toArray()));
   }

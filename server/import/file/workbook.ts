@@ -1,11 +1,15 @@
-import { execFile, type ExecFileException } from 'node:child_process';
-import { promisify } from 'node:util';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { Refusal } from '@lotlight/domain/errors';
 import { LIMITS } from '@lotlight/domain/limits';
 import { groupDigits } from '@lotlight/domain/numbers';
 import { fromBufferPromise } from 'yauzl';
 import { megabytes } from '../../http/upload';
 import { serverPath } from '../../paths';
+import { limitBytes } from './limitBytes';
+import { splitLines } from './splitLines';
 import { Table, tooLarge } from './table';
 
 const READER_HEAP_LIMITS = [
@@ -36,54 +40,47 @@ async function checkStatedSizes(bytes: Buffer) {
   }
 }
 
-function toRefusal({ code, signal }: ExecFileException) {
-  if (code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER') {
-    return tooLarge(UNPACKED_LIMIT);
-  }
-  if (signal) {
-    return tooLarge('can be read at once');
-  }
-  return typeof code === 'number' ? notAWorkbook() : undefined;
-}
-
-/** Returns the output of printWorkbook.js for `bytes`. */
-async function runReader(bytes: Buffer): Promise<Buffer> {
-  const reader = promisify(execFile)(
+/** Returns the output of printWorkbook.js for `bytes`, in chunks. */
+async function runReader(bytes: Buffer): Promise<Buffer[]> {
+  const reader = spawn(
     process.execPath,
     [...READER_HEAP_LIMITS, serverPath('import/file/printWorkbook.js')],
-    {
-      encoding: 'buffer',
-      // Cells can share a string, so the output can far exceed the archive's sizes.
-      maxBuffer: LIMITS.importUnpackedBytes,
-      timeout: READER_TIMEOUT_MS,
-      env: {},
-    },
+    { stdio: ['pipe', 'pipe', 'ignore'], timeout: READER_TIMEOUT_MS, env: {} },
   );
-  // A reader that exits early closes the pipe; its exit status is the error.
-  reader.child.stdin?.on('error', () => {}).end(bytes);
-  const { stdout } = await reader.catch((error: ExecFileException) => {
-    throw toRefusal(error) ?? error;
-  });
-  return stdout;
-}
-
-function* splitLines(output: Buffer) {
-  for (let start = 0; start < output.length;) {
-    const end = output.indexOf('\n', start) + 1 || output.length;
-    yield output.subarray(start, end);
-    start = end;
+  // Cells can share a string, so the output can far exceed the archive's sizes.
+  const output = limitBytes(
+    reader.stdout,
+    LIMITS.importUnpackedBytes,
+    UNPACKED_LIMIT,
+  );
+  try {
+    const [chunks] = await Promise.all([
+      Readable.from(output).toArray(),
+      finished(reader.stdin.end(bytes), { readable: false }),
+      once(reader, 'close'),
+    ]);
+    if (reader.signalCode) {
+      throw tooLarge('can be read at once');
+    }
+    if (reader.exitCode !== 0) {
+      throw notAWorkbook();
+    }
+    return chunks;
+  } finally {
+    reader.kill();
   }
 }
 
-function parseSheets(readerOutput: Buffer) {
+function parseSheets(readerOutput: Buffer[]) {
   const sheets: Table[] = [];
   for (const line of splitLines(readerOutput)) {
-    if (line.length > LIMITS.importRowLength) {
+    const json = line.toString();
+    if (json.length > LIMITS.importRowLength) {
       throw tooLarge(
-        `${groupDigits(LIMITS.importRowLength)} characters in a row`,
+        `${groupDigits(LIMITS.importRowLength)} characters in one row`,
       );
     }
-    const value: string | string[] = JSON.parse(line.toString());
+    const value: string | string[] = JSON.parse(json);
     if (typeof value === 'string') {
       sheets.push(new Table(value));
     } else {

@@ -1,0 +1,17 @@
+import { tooLarge } from './table';
+
+/** Yields `chunks`, and throws `tooLarge(limitName)` once they exceed `maxBytes`. */
+export async function* limitBytes(
+  chunks: AsyncIterable<Buffer>,
+  maxBytes: number,
+  limitName: string,
+) {
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    byteCount += chunk.length;
+    if (byteCount > maxBytes) {
+      throw tooLarge(limitName);
+    }
+    yield chunk;
+  }
+}
