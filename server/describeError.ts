@@ -1,4 +1,3 @@
-import { isNativeError } from 'node:util/types';
 import { DatabaseError } from 'pg';
 import { z } from 'zod';
 import { isOutage } from './db/unreachable';
@@ -18,6 +17,11 @@ const SAFE_PROPERTIES = [
 // Refused logins, deadlocks, disk faults, and missing objects or privileges.
 const SETUP_CODE = /^(28|3D|40|58|42P01|42501|42703|42883)/;
 
+/** The tag also identifies an error from another realm or thread. */
+const isError = (value: unknown): value is Error =>
+  value instanceof Error ||
+  Object.prototype.toString.call(value) === '[object Error]';
+
 const quotesNoData = (error: Error) =>
   'syscall' in error ||
   isOutage(error) ||
@@ -31,7 +35,7 @@ const issuesOf = ({ issues }: z.ZodError) =>
  * so its message is kept only when it is about the network, the disk or the set-up.
  */
 export function describeError(error: unknown): object {
-  if (!(error instanceof Error || isNativeError(error))) {
+  if (!isError(error)) {
     return { type: typeof error };
   }
   return {

@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { dayOf, daysBetween, dayStart, instantOn, shiftDay } from '../calendar';
+import {
+  dayOf,
+  daysBetween,
+  dayStart,
+  instantOn,
+  isFutureDay,
+  shiftDay,
+} from '../calendar';
 import { periodDays } from '../dashboard';
 import { CLOCK } from './car';
 
@@ -16,6 +23,17 @@ test.each([
   ['Pacific/Kiritimati', '2026-01-01', '2025-12-31T10:00:00.000Z'],
 ])('in %s, %s starts at %s', (zone, day, start) => {
   expect(dayStart(day, zone)).toBe(start);
+});
+
+test('a day is in the future until it starts, in every zone', () => {
+  fc.assert(
+    fc.property(anyDay, anyZone, (day, timeZone) => {
+      const start = dayStart(day, timeZone);
+      const beforeStart = new Date(Date.parse(start) - 1).toISOString();
+      expect(isFutureDay(day, { now: beforeStart, timeZone })).toBe(true);
+      expect(isFutureDay(day, { now: start, timeZone })).toBe(false);
+    }),
+  );
 });
 
 test('a day starts where the one before it ends, in every zone', () => {

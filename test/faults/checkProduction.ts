@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import writeExcelFile from 'write-excel-file/node';
@@ -11,6 +11,8 @@ import { picture, upload } from '../../server/photos/__tests__/pictures';
 import { newSecret } from '../../server/secrets';
 import { createClient } from '../support/client';
 import { createEmptyDatabase } from '../support/database';
+import { eventually } from '../support/eventually';
+import { signInToOffice } from '../support/office';
 import { runAdmin, spawnServer } from '../support/processes';
 import { createSurroundings } from '../support/testServer';
 
@@ -44,6 +46,22 @@ function install() {
   }
 }
 
+async function assertOfficePreview(office, dealershipId, filePath) {
+  const importPath = `/office/${dealershipId}/import`;
+  await office.get(importPath);
+  const form = new FormData();
+  form.set('file', new Blob([readFileSync(filePath)]), 'lot.xlsx');
+  const { body: created } = await office.send('POST', importPath, form, {
+    'csrf-token': office.csrfToken,
+  });
+  await eventually(async () =>
+    assert.match(
+      (await office.get(created.path)).body,
+      /Unchanged<\/dt>\s*<dd>1</,
+    ),
+  );
+}
+
 /** Touches each part that needs a native module, or a file beside the bundle. */
 async function setUpShop(url, environment) {
   async function admin(line, input?) {
@@ -70,6 +88,8 @@ async function setUpShop(url, environment) {
     ['1C4RDJDG2KC812376', 24_500, 48_208],
   ]).toFile(path.join(clone, 'lot.xlsx'));
   await admin(`vehicles import lot.xlsx --dealership ${id}`);
+  const office = await signInToOffice(url, { email, password });
+  await assertOfficePreview(office, id, path.join(clone, 'lot.xlsx'));
 
   const { body: session } = await createClient(url).post('/auth/login', {
     email,

@@ -22,6 +22,20 @@ it('matches a key as the equivalent regular expression does', () => {
   );
 });
 
+it('matches each VIN by its own prefix when VINs share a schema', () => {
+  const schema = {
+    firstYear: 2019,
+    patterns: [
+      ['R[A-D]J', 'model', 'Durango', 1],
+      ['*J', 'model', 'Cherokee', 1],
+    ],
+  };
+  const getModels = vin => matchPatterns(vin, [schema]).facts.model;
+  expect(getModels(DURANGO)).toEqual(['Durango']);
+  expect(getModels(DURANGO.replace('RDJ', 'RJF'))).toEqual(['Cherokee']);
+  expect(getModels(DURANGO.replace('RDJ', 'RDH'))).toBeUndefined();
+});
+
 it('prefers the latest schema, then the latest edit', () => {
   const { facts } = matchPatterns(DURANGO, [
     { firstYear: 2012, patterns: [['RD', 'model', 'Old', 9]] },

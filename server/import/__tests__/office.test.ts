@@ -92,6 +92,8 @@ test('a car that a colleague adds during the import fails it whole, and it can b
   });
   expect(await settled(path)).toContain('Try again');
   expect(await lot()).toHaveLength(1);
+  expect(server.logLines.join()).toContain('vehicles_vin');
+  expect(server.logLines.join()).not.toContain(DURANGO);
 
   await office.post(path, { turn: 2 });
   expect(await settled(path)).toContain('Import 1 car');

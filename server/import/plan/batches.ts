@@ -86,6 +86,9 @@ async function planUpdates(pass: Pass, rows: MatchedRow[]) {
 const refreshStatistics = (db: Db) =>
   sql`analyze (skip_locked) vehicles (dealership_id, id)`.execute(db);
 
+/** PostgreSQL ends a transaction that sends nothing, as for an unchanged file. */
+const resetIdleTimeout = (trx: Db) => sql`select`.execute(trx);
+
 /** VINs with the same WMI are decoded from the same schemas. */
 const getWmi = ({ vin }: Essentials) => vin && wmiOf(vin);
 
@@ -125,6 +128,12 @@ export async function updateRows(pass: Pass, rows: MatchedRow[]) {
   await runPipeline(pass, rows, {
     getGroupKey: getInStockDate,
     plan: batch => planUpdates(pass, batch),
-    save: (trx, outcomes) => saveChanges(trx, pass.author, outcomes),
+    async save(trx, outcomes) {
+      if (outcomes.length > 0) {
+        await saveChanges(trx, pass.author, outcomes);
+      } else {
+        await resetIdleTimeout(trx);
+      }
+    },
   });
 }
