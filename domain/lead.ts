@@ -86,6 +86,8 @@ export const leadSchema = savedLeadSchema.extend({
   /** The car that the buyer named, as they named it. */
   wantedVehicle: z.string().nullable(),
   tradeIn: z.string().nullable(),
+  /** The inquiry's other lines, such as "Appointment: Saturday". */
+  details: z.string().nullable(),
 });
 export type Lead = z.infer<typeof leadSchema>;
 

@@ -43,6 +43,7 @@ export const leadsCsv = defineSheet<Awaited<ReturnType<typeof load>>[number]>({
       ['First response', lead => local(lead.firstResponseAt)],
       ['Follow up on', lead => lead.followUpOn],
       ['Message', lead => lead.message],
+      ['Other details', lead => lead.details],
     ];
   },
   list: (db, dealershipId) =>

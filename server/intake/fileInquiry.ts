@@ -62,6 +62,7 @@ async function leadFieldsOf(trx: Db, dealershipId: string, inquiry: Inquiry) {
     vehicleId: await findVehicleId(trx, dealershipId, inquiry),
     wantedVehicle: joined([fitted(wanted), fitted(identifier)], ', '),
     tradeIn: fitted(inquiry.tradeIn, LIMITS.note),
+    details: fitted(inquiry.details ?? null, LIMITS.note),
   };
 }
 type LeadFields = Awaited<ReturnType<typeof leadFieldsOf>>;
@@ -125,7 +126,8 @@ async function reopen(trx: Db, lead: LeadRow, fields: LeadFields) {
     },
     null,
   );
-  await addActivity(trx, lead, { type: 'inquiry', text: fields.message });
+  const text = [fields.message, fields.details].filter(Boolean).join('\n\n');
+  await addActivity(trx, lead, { type: 'inquiry', text });
   return reopened;
 }
 

@@ -24,6 +24,7 @@ const ERASED_FIELDS = {
   // Free text: for a mail from the buyer it is the sender's name.
   source: '',
   tradeIn: null,
+  details: null,
   followUpOn: null,
   erasedAt: NOW,
 };

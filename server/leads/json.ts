@@ -42,6 +42,7 @@ export const LEAD = jsonObject<Lead>({
   vehicle: 'car.summary',
   wantedVehicle: 'lead.wanted_vehicle',
   tradeIn: 'lead.trade_in',
+  details: 'lead.details',
 });
 
 export const LEAD_SUMMARY = jsonObject<LeadSummary>({

@@ -15,6 +15,7 @@ export interface LeadTables {
     status: Generated<LeadStatus>;
     wantedVehicle: string | null;
     tradeIn: string | null;
+    details: string | null;
     assigneeId: string | null;
     followUpOn: string | null;
     waitingSince: string | null;

@@ -63,4 +63,5 @@ export const leadFromRow = (row: LeadSummary, dealershipId: string): Lead => ({
   vehicle: null,
   wantedVehicle: row.vehicleTitle,
   tradeIn: null,
+  details: null,
 });

@@ -93,6 +93,7 @@ const blankLead = ({ dealership, clock: { now } }) => ({
   vehicleId: null,
   wantedVehicle: null,
   tradeIn: null,
+  details: null,
   status: 'new',
   assigneeId: null,
   followUpOn: null,

@@ -1,5 +1,5 @@
 import { intakeOf } from '../leads/intake';
-import { adf } from '../leads/messages';
+import { adf, LABELLED } from '../leads/messages';
 import { expect, openTab, signIn, test } from './support/journey';
 import {
   button,
@@ -48,6 +48,18 @@ test('a mailed lead appears in the open app with its car, and its alert opens it
   await expect(page.getByRole('heading', { name: 'Zoë Ibáñez' })).toBeVisible();
   await page.getByTestId('vehicle-row').click();
   await expect(page.getByText(DURANGO.vin)).toBeVisible();
+});
+
+test("a plain-text lead's other lines are shown below its message", async ({
+  page,
+  stack,
+}) => {
+  const sam = await stack.addMember('sales');
+  const intake = await intakeOf(stack, sam);
+  await intake.send(`${LABELLED}\nAppointment: Saturday at 10`, 'text/plain');
+  await openLeads(page, sam);
+  await openLead(page, 'Omar Haddad');
+  await expect(page.getByText('Appointment: Saturday at 10')).toBeVisible();
 });
 
 test("a colleague's change to a car shows without a refresh", async ({

@@ -25,6 +25,41 @@ async function leadFrom(body, type?) {
 const timeline = async id =>
   (await owner.get(`/leads/${id}/activities`)).body.items;
 
+describe('lines with unknown labels', () => {
+  const createInquiry = otherLines =>
+    `Name: Omar Haddad\nPhone: 512 555 0111\n${otherLines}\nComments: Does it tow?`;
+
+  test.each([
+    ['Appointment: Saturday', 'Appointment: Saturday'],
+    ['Appointment:\nSaturday', 'Appointment:\nSaturday'],
+    ['ZIP: 78701\nLoan Amount:\nCash Down: Not specified', 'ZIP: 78701'],
+    ['Loan Amount:', null],
+  ])('%j give the details %j', async (otherLines, details) => {
+    expect(
+      await leadFrom(createInquiry(otherLines), 'text/plain'),
+    ).toMatchObject({
+      message: 'Does it tow?',
+      details,
+    });
+  });
+
+  test("are added to the timeline with the buyer's second inquiry", async () => {
+    await leadFrom(createInquiry('Appointment: Saturday'), 'text/plain');
+    const lead = await leadFrom(
+      createInquiry('Appointment: Sunday'),
+      'text/plain',
+    );
+    const [latestActivity] = await timeline(lead.id);
+    expect(latestActivity.text).toBe('Does it tow?\n\nAppointment: Sunday');
+  });
+
+  test('are erased with the buyer', async () => {
+    const { id } = await leadFrom(createInquiry('ZIP: 78701'), 'text/plain');
+    await owner.post(`/leads/${id}/erase`);
+    expect((await owner.get(`/leads/${id}`)).body.details).toBeNull();
+  });
+});
+
 describe('the car', () => {
   test('is found by VIN before stock number', async () => {
     await owner.addVehicle({ stockNumber: '00731' });

@@ -16,6 +16,8 @@ export interface Inquiry {
   vin: string | null;
   stock: string | null;
   tradeIn: string | null;
+  /** Lines of plain text that fit no other field. */
+  details?: string;
   /** The sender's id and date, which tell a second request from a redelivery. */
   reference: string | null;
 }

@@ -85,17 +85,33 @@ function readVehicles(lines: Line[], context = '') {
   };
 }
 
-/** The buyer's message or, without one, the lines that have no known label. */
-function readComments(lines: Line[]) {
+const joinLines = (lines: Line[]) =>
+  paragraphs(lines.map(line => line.text).join('\n'));
+
+/** A label without a value, on its own line or the next. */
+function isEmptyLabel({ value }: Line, nextLine: Line | undefined) {
+  const hasValueBelow =
+    value === '' && nextLine?.value === undefined && Boolean(nextLine?.text);
+  return value !== undefined && !oneLine(value) && !hasValueBelow;
+}
+
+/** Lines without a known label are the `details`, or the `message` if there is none. */
+function readComments(lines: Line[]): Pick<Inquiry, 'message' | 'details'> {
   const comments =
     paragraphs(getValues(lines, 'message').join('\n')) ??
     paragraphs(getValues(lines, 'description').join('\n'));
-  const otherLines = lines.filter(line => !line.topic).map(line => line.text);
-  // AutoTrader.ca starts the value with a second label, without a colon.
-  return (
-    comments?.replace(/^Message\s+(?=\p{Lu})/u, '') ??
-    paragraphs(otherLines.join('\n'))
+  if (!comments) {
+    return { message: joinLines(lines.filter(line => !line.topic)) };
+  }
+  const detailLines = lines.filter(
+    (line, index) =>
+      !line.topic && line.text && !isEmptyLabel(line, lines[index + 1]),
   );
+  return {
+    // AutoTrader.ca starts the value with a second label, without a colon.
+    message: comments.replace(/^Message\s+(?=\p{Lu})/u, ''),
+    details: joinLines(detailLines) ?? undefined,
+  };
 }
 
 const stripWrappers = (text: string) =>
@@ -124,7 +140,7 @@ export function readPlainText(
         ...buyer,
         ...readVehicles(lines, envelope.subject),
         buyerInferred: false,
-        message: readComments(lines),
+        ...readComments(lines),
         source: source ?? oneLine(envelope.senderName),
         reference,
       };

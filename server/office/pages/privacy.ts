@@ -10,7 +10,7 @@ const SECTIONS = {
     'A hash of your network address, to slow down password guessing.',
   ],
   'About buyers': [
-    'The name, phone number, email address, messages and trade-in from an inquiry, and notes by staff.',
+    'The name, phone number, email address, messages, trade-in and other details from an inquiry, and notes by staff.',
     'At the dealership, only staff who work leads can see them.',
   ],
   'Where it is kept': [

@@ -35,6 +35,16 @@ export function BuyerCard({ lead }: { lead: Lead }) {
           <LongText text={lead.message} />
         </View>
       ) : null}
+      {lead.details ? (
+        <View style={styles.message}>
+          <AppText variant="label">{leadText.details}</AppText>
+          <LongText
+            text={lead.details}
+            variant="caption"
+            color="textSecondary"
+          />
+        </View>
+      ) : null}
     </Card>
   );
 }

@@ -70,6 +70,7 @@ export const leadText = {
   openCar: 'View vehicle',
   chooseCar: 'Choose the one this buyer wants',
   tradeIn: 'Trade-in',
+  details: 'Other details',
   carTaken: {
     pending: 'A sale of this vehicle is pending.',
     sold: 'This vehicle has been sold.',
