@@ -39,6 +39,7 @@ export const LIMITS = {
   importColumns: 500,
   importCells: 4_000_000,
   importRowLength: 250_000,
+  importNotes: 100_000,
 
   email: 254,
   leadMessage: 20_000,

@@ -26,17 +26,17 @@ function foldText(value: string) {
     .replace(/[ßæœøłđıς]/g, letter => PLAIN_LETTERS[letter] ?? letter);
 }
 
-const PIECE = /\p{L}+|\p{N}+/gu;
+const TOKEN = /\p{L}+|\p{N}+/gu;
 
 /** The runs of letters or digits in `value`, without case or accents: "F-150" is f, 150. */
-export const splitPieces = (value: string): string[] =>
-  foldText(value).match(PIECE) ?? [];
+export const splitTokens = (value: string): string[] =>
+  foldText(value).match(TOKEN) ?? [];
 
-/** Those pieces, grouped by word. */
+/** The tokens of `value`, as `splitTokens` finds them, grouped by word. */
 export const wordPieces = (value: string): string[][] =>
   foldText(value)
     .split(/[\s,;]+/)
-    .map(word => word.match(PIECE) ?? [])
+    .map(word => word.match(TOKEN) ?? [])
     .filter(pieces => pieces.length > 0);
 
 /** The words of a text, without case, accents or punctuation. */

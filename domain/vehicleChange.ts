@@ -85,6 +85,7 @@ export function createVehicle(
   refuseFutureArrival(entered, clock);
   const createdAt = new Date(entered.createdAt ?? clock.now).toISOString();
   const sale = nextSale(AVAILABLE, entered, entered.priceCents, clock);
+  // Spreads would be several times slower, and an import creates thousands of vehicles.
   const vehicle: Vehicle = {
     id: identity.id,
     dealershipId: identity.dealershipId,

@@ -1,4 +1,4 @@
-import { searchTextOf, splitPieces, wordPieces } from './search';
+import { searchTextOf, splitTokens, wordPieces } from './search';
 import type { Vehicle } from './vehicle';
 
 export type Searchable = Pick<
@@ -23,13 +23,13 @@ export function vehicleSearchText(car: Searchable): string {
   const badge = /^\d{3,}[a-z]?\b/i.exec(car.trim)?.[0] ?? '';
   const names = [
     [String(car.year)],
-    splitPieces(car.make),
-    splitPieces(`${car.model} ${badge}`),
+    splitTokens(car.make),
+    splitTokens(`${car.model} ${badge}`),
     ...wordPieces(`${car.trim} ${car.exteriorColor} ${car.interiorColor}`),
   ];
   const numbers = [car.vin, car.chassisNumber, car.stockNumber];
   return searchTextOf(
     names.flatMap(tails),
-    numbers.map(number => splitPieces(number ?? '').join('')),
+    numbers.map(number => splitTokens(number ?? '').join('')),
   );
 }

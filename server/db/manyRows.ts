@@ -4,7 +4,7 @@ export const columnList = (columns: readonly string[], prefix = '') =>
   sql.join(columns.map(column => sql.ref(prefix + column)));
 
 /** Any number of rows in one parameter, typed as the table's. */
-export function rowsOf<T>(
+export function buildRecordSet<T>(
   table: string,
   columns: readonly (keyof T & string)[],
   rows: T[],
@@ -29,4 +29,4 @@ export const insertRows = <T>(
   rows: T[],
 ) => sql`
   insert into ${sql.table(table)} (${columnList(columns)})
-  select ${columnList(columns)} from ${rowsOf(table, columns, rows)}`;
+  select ${columnList(columns)} from ${buildRecordSet(table, columns, rows)}`;

@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Migrator, sql, type Migration } from 'kysely';
 import { DatabaseError } from 'pg';
+import type { Logger } from 'pino';
 import { serverPath } from '../paths';
 import type { Db } from './connect';
 
@@ -32,10 +33,11 @@ async function getMigrations() {
 const isLockTimeout = (error: unknown) =>
   error instanceof DatabaseError && error.code === LOCK_NOT_AVAILABLE;
 
-export async function migrate(db: Db) {
+export async function migrate(db: Db, log: Logger) {
   const migrator = new Migrator({ db, provider: { getMigrations } });
   let { error } = await migrator.migrateToLatest();
   while (isLockTimeout(error)) {
+    log.warn('migration is waiting for a table lock');
     await sleep(RETRY_DELAY_MS);
     ({ error } = await migrator.migrateToLatest());
   }

@@ -6,10 +6,16 @@ import type { Db } from './connect';
 
 export const PENDING_LIST_SETTING = "gin_pending_list_limit='128kB'";
 
+// Only the index's owner may merge on demand. For another role, both queries select no row.
+const OWNED_INDEX = sql`
+  pg_class where oid = 'vehicles_search'::regclass and pg_has_role(relowner, 'usage')`;
+
 /** Merging is a third of a bulk write's time, so `trx` leaves it to `mergePendingList`. */
 export const deferPendingListMerge = (trx: Db) =>
-  sql`set local gin_pending_list_limit = '4MB'`.execute(trx);
+  sql`select set_config('gin_pending_list_limit', '4MB', true) from ${OWNED_INDEX}`.execute(
+    trx,
+  );
 
 /** Also merges the entries of uncommitted transactions. */
 export const mergePendingList = (db: Db) =>
-  sql`select gin_clean_pending_list('vehicles_search')`.execute(db);
+  sql`select gin_clean_pending_list(oid) from ${OWNED_INDEX}`.execute(db);

@@ -10,7 +10,7 @@ export async function prepareDatabase(context: Context) {
   const turn = await context.pool.connect().catch(explainUnreachable);
   try {
     await turn.query("select pg_advisory_lock(hashtext('lotlight prepare'))");
-    await migrate(context.db);
+    await migrate(context.db, context.log);
     await runMigrations(queueOptions(context));
     await loadCatalog(turn);
   } finally {

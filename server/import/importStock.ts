@@ -44,7 +44,7 @@ async function runPass(db: Db, file: StockFile, importer: Importer, trx?: Db) {
   const report: Report = {
     ...emptyReport(),
     skipped: verdicts.filter(row => 'reason' in row),
-    warnings: file.warnings,
+    warnings: [...file.warnings],
   };
   const rows = verdicts.filter(row => 'values' in row);
   let processedRowCount = 0;

@@ -5,29 +5,30 @@ import { connect } from '../db/connect';
 import { createLog } from '../log';
 import type { Settings } from '../settings';
 import { processUpload } from './processUpload';
-import { failActiveUpload, type Turn } from './turn';
+import { failActiveUpload, type Attempt } from './attempt';
 
 export interface ImportThreadData {
   settings: Settings;
-  turn: Turn;
+  attempt: Attempt;
 }
 
-async function main({ settings, turn }: ImportThreadData) {
+async function main({ settings, attempt }: ImportThreadData) {
   const log = createLog(settings.LOG_LEVEL, process.stdout);
   const { db, close } = connect(settings, log);
   try {
-    await processUpload(db, turn, progress =>
+    await processUpload(db, attempt, progress =>
       parentPort?.postMessage(progress),
     );
   } catch (error) {
     if (!(error instanceof Refusal)) {
       throw error;
     }
-    await failActiveUpload(db, turn, error.message);
+    await failActiveUpload(db, attempt, error.message);
   } finally {
     await close();
   }
 }
 
-// A rejection becomes the worker's `error` event.
-void main(workerData);
+// A rejection becomes the worker's `error` event. `process.exit` ends only this thread,
+// which a socket to a database that no longer answers would otherwise keep alive.
+void main(workerData).then(() => process.exit());

@@ -1,27 +1,29 @@
 import { defineJob } from '../jobs/queue';
-import { runImportThread } from './runImportThread';
-import { failActiveUpload, turnSchema, updateActiveUpload } from './turn';
+import { tooLargeForMemory } from './file/table';
+import { isOutOfMemory, runImportThread } from './runImportThread';
+import { failActiveUpload, attemptSchema, updateActiveUpload } from './attempt';
 
 const PROGRESS_INTERVAL_MS = 500;
 
 export const importJob = defineJob(
   'import',
-  turnSchema,
-  async ({ db, log, settings }, turn) => {
+  attemptSchema,
+  async ({ db, log, settings }, attempt) => {
     let progress = 0;
     // A lost progress update is harmless.
     const progressTimer = setInterval(
-      () => updateActiveUpload(db, turn, { progress }).catch(() => {}),
+      () => updateActiveUpload(db, attempt, { progress }).catch(() => {}),
       PROGRESS_INTERVAL_MS,
     );
     try {
       await runImportThread(
-        { settings, turn },
+        { settings, attempt },
         fraction => (progress = fraction),
       );
     } catch (err) {
       log.error({ err }, 'import failed');
-      await failActiveUpload(db, turn, null);
+      const failure = isOutOfMemory(err) ? tooLargeForMemory().message : null;
+      await failActiveUpload(db, attempt, failure);
     } finally {
       clearInterval(progressTimer);
     }

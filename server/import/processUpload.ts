@@ -2,21 +2,21 @@ import type { Db } from '../db/connect';
 import { getDealership } from '../dealerships/queries';
 import { applyImport, openFor, previewImport } from './importStock';
 import { dropPieces, loadPieces } from './pieces';
-import { findActiveUpload, updateActiveUpload, type Turn } from './turn';
+import { findActiveUpload, updateActiveUpload, type Attempt } from './attempt';
 
-/** Previews or imports the upload of `turn`, by its status, and saves the outcome. */
+/** Previews or imports the upload of `attempt`, by its status, and saves the outcome. */
 export async function processUpload(
   db: Db,
-  turn: Turn,
+  attempt: Attempt,
   onProgress: (fraction: number) => void,
 ) {
-  const upload = await findActiveUpload(db, turn);
+  const upload = await findActiveUpload(db, attempt);
   if (!upload) {
     return;
   }
   const dealership = await getDealership(db, upload.dealershipId);
   const importer = { dealership, userId: upload.userId, onProgress };
-  const file = await openFor(db, dealership, () => loadPieces(db, turn.id), {
+  const file = await openFor(db, dealership, () => loadPieces(db, attempt.id), {
     choices: upload.choices,
     // From the first preview on, the upload has all of its choices.
     recalls: !upload.outcome,
@@ -25,7 +25,7 @@ export async function processUpload(
 
   if (upload.status === 'reading') {
     const report = await previewImport(db, file, importer);
-    await updateActiveUpload(db, turn, {
+    await updateActiveUpload(db, attempt, {
       status: 'ready',
       choices,
       outcome: { columns, obstacle, report },
@@ -33,10 +33,10 @@ export async function processUpload(
     return;
   }
   await applyImport(db, file, importer, async (trx, report) => {
-    await updateActiveUpload(trx, turn, {
+    await updateActiveUpload(trx, attempt, {
       status: 'done',
       outcome: { columns: [], obstacle, report },
     });
-    await dropPieces(trx, turn.id);
+    await dropPieces(trx, attempt.id);
   });
 }

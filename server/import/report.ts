@@ -1,3 +1,5 @@
+import { LIMITS } from '@lotlight/domain/limits';
+import { groupDigits } from '@lotlight/domain/numbers';
 import { vehicleTitle, type Vehicle } from '@lotlight/domain/vehicle';
 import type {
   ArrivingVehicle,
@@ -67,8 +69,16 @@ function addShownCar(shownCars: ShownCar[], car: ShownCar) {
   }
 }
 
+const NOTES_OMITTED = `Only ${groupDigits(LIMITS.importNotes)} of the notes about this file's rows are listed.`;
+
 export function recordNotes(report: Report, row: number, notes: string[]) {
-  report.notes.push(...notes.map(note => ({ row, note })));
+  for (const note of new Set(notes)) {
+    if (report.notes.length < LIMITS.importNotes) {
+      report.notes.push({ row, note });
+    } else if (!report.warnings.includes(NOTES_OMITTED)) {
+      report.warnings.push(NOTES_OMITTED);
+    }
+  }
 }
 
 export function recordAddition(

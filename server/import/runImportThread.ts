@@ -32,3 +32,6 @@ export async function runImportThread(
   worker.on('message', onProgress);
   await once(worker, 'exit');
 }
+
+export const isOutOfMemory = (error: unknown) =>
+  (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';

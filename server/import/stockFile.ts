@@ -7,7 +7,7 @@ import { detectLayout, type Column, type Layout } from './columns/layout';
 import type { Choices, Field } from './fields';
 import { readSheets, type FileSource } from './file/readSheets';
 import { tooLarge, type Row } from './file/table';
-import { habitsOf } from './rows/habits';
+import { detectHabits } from './rows/habits';
 import { readCar, type CarRow, type SkippedRow } from './rows/readCar';
 import type { Lot } from './rows/RowReader';
 import { isNonDataRow, shapeCheck } from './rows/shape';
@@ -92,7 +92,7 @@ export async function openStockFile(
       : column,
   );
   const layout = { ...found.layout, columns };
-  const habits = habitsOf(layout, choices, lot, today);
+  const habits = detectHabits(layout, choices, lot, today);
   const shapeProblem = shapeCheck(layout);
   const missing = missingColumns(layout);
   const needsOwner = missing.isUnusable || (!layout.header && !choices.columns);

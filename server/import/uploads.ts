@@ -31,6 +31,13 @@ export const getUpload = (db: Db, dealershipId: string, id: string) =>
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('Import'));
 
+/** Without `outcome`, which can be large, because the page polls this. */
+export const getUploadProgress = (db: Db, dealershipId: string, id: string) =>
+  selectUploads(db, dealershipId)
+    .select('progress')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('Import'));
+
 export type UploadSummary = Awaited<ReturnType<typeof recentUploads>>[number];
 export type Upload = Awaited<ReturnType<typeof getUpload>>;
 

@@ -12,7 +12,7 @@ import {
   type VehicleOutcome,
 } from '@lotlight/domain/vehicleChange';
 import type { Db } from '../db/connect';
-import { columnList, insertRows, rowsOf } from '../db/manyRows';
+import { columnList, insertRows, buildRecordSet } from '../db/manyRows';
 import { assignStockNumbers } from './stockNumbers';
 
 export interface Author {
@@ -90,6 +90,7 @@ export async function addVehicles(
   return vehicles;
 }
 
+/** Each is saved only if an event's `fields` lists it, so none may have an event type of its own. */
 const LARGE_COLUMNS = ['specs', 'features', 'description'];
 
 /** `CHANGING` without the large columns that no outcome changes, as in a repricing. */
@@ -116,7 +117,7 @@ export async function saveChanges(
   const columns = getColumnsToUpdate(changed);
   const update = sql`
     update vehicles set (${columnList(columns)}) = (${columnList(columns, 'changed.')})
-    from ${rowsOf('vehicles', ['id', ...columns], vehicles)} changed
+    from ${buildRecordSet('vehicles', ['id', ...columns], vehicles)} changed
     where vehicles.id = changed.id and vehicles.dealership_id = ${author.dealershipId}
       and vehicles.id = any (${vehicles.map(({ id }) => id)})`;
   await saveWithHistory(trx, author, changed, update);

@@ -11,7 +11,7 @@ let surroundings, settings, pool;
 
 beforeAll(async () => {
   surroundings = await createSurroundings(createEmptyDatabase);
-  settings = readSettings(surroundings.environment);
+  settings = readSettings({ ...surroundings.environment, LOG_LEVEL: 'error' });
   await restoreBackup(settings, RELEASED);
   pool = new Pool({ connectionString: settings.DATABASE_URL });
   // Dropping the database terminates connections that are still closing.

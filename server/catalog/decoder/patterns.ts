@@ -60,21 +60,21 @@ export function keyMatches(
   maxLength = key.length,
 ): boolean {
   for (
-    let at = 0, position = 0;
-    at < key.length && position < maxLength;
-    at++, position++
+    let keyIndex = 0, position = 0;
+    keyIndex < key.length && position < maxLength;
+    keyIndex++, position++
   ) {
     const character = subject[position];
     if (character === undefined) {
       return false;
     }
-    if (key[at] === '[') {
-      const end = key.indexOf(']', at);
-      if (end < 0 || !inSet(key.slice(at + 1, end), character)) {
+    if (key[keyIndex] === '[') {
+      const end = key.indexOf(']', keyIndex);
+      if (end < 0 || !inSet(key.slice(keyIndex + 1, end), character)) {
         return false;
       }
-      at = end;
-    } else if (key[at] !== '*' && key[at] !== character) {
+      keyIndex = end;
+    } else if (key[keyIndex] !== '*' && key[keyIndex] !== character) {
       return false;
     }
   }

@@ -151,16 +151,15 @@ async function withSheetXml(change) {
   );
 }
 
-const bomb = () =>
-  Buffer.from(
-    zipSync(
-      { 'a.xml': new Uint8Array(LIMITS.importUnpackedBytes + 1) },
-      { level: 1 },
-    ),
-  );
+/** A valid workbook whose last entry exceeds the limit. */
+async function createZipBomb() {
+  const parts = unzipSync(await workbook(TABLE));
+  parts['padding.bin'] = new Uint8Array(LIMITS.importUnpackedBytes + 1);
+  return Buffer.from(zipSync(parts, { level: 1 }));
+}
 
-function understated(zip) {
-  zip.writeUInt32LE(100, 22);
+function understateLastEntry(zip) {
+  zip.writeUInt32LE(100, zip.lastIndexOf('PK\x03\x04') + 22);
   zip.writeUInt32LE(100, zip.lastIndexOf('PK\x01\x02') + 24);
   return zip;
 }
@@ -218,12 +217,16 @@ test.each([
     () => `Stock,Model\n"${'a"b'.repeat(1e6)}`,
     'Row 2 is longer',
   ],
-  ['a zip bomb', bomb, 'once unpacked'],
-  ['a zip bomb that lies about its size', () => understated(bomb()), 'damaged'],
+  ['a zip bomb', createZipBomb, 'once unpacked'],
+  [
+    'a zip bomb that lies about its size',
+    async () => understateLastEntry(await createZipBomb()),
+    'damaged',
+  ],
   [
     'a workbook that repeats one long shared string',
     () => workbook(Array(4_000).fill(['x'.repeat(30_000)])),
-    'once unpacked',
+    '100 MB of text in its cells',
   ],
   [
     'a workbook with an overlong row',

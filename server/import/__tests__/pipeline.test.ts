@@ -1,7 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { LIMITS } from '@lotlight/domain/limits';
+import { sql } from 'kysely';
 import { vinEnding } from '../../../test/support/cars';
 import { eventually } from '../../../test/support/eventually';
 import { serverForTests } from '../../../test/support/testServer';
-import { BATCH_SIZE } from '../plan/pipeline';
+import { deferPendingListMerge, mergePendingList } from '../../db/pendingList';
+import { BATCH_SIZE, runPipeline } from '../plan/pipeline';
 import { SHOWN_ROWS } from '../report';
 import { addImporter } from './lot';
 
@@ -21,6 +25,8 @@ beforeEach(async () => {
   owner = await addImporter(server);
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 const queryRows = async text => (await server.context.pool.query(text)).rows;
 
 test('an error while several batches are being saved rolls back all of them', async () => {
@@ -33,6 +39,37 @@ test('an error while several batches are being saved rolls back all of them', as
     'onProgress failed',
   );
   expect(await owner.cars()).toEqual([]);
+});
+
+test('a failed pipeline rejects only after its other saves have finished', async () => {
+  const rows = ROWS.map((_, index) => ({ row: index, values: {} }));
+  let saveCount = 0;
+  let isFirstSaveFinished = false;
+  async function save() {
+    saveCount += 1;
+    if (saveCount > 1) {
+      throw new Error('save failed');
+    }
+    await sleep(50);
+    isFirstSaveFinished = true;
+  }
+  const pass = { db: server.db, trx: server.db, onRowsProcessed: jest.fn() };
+  const stages = { getGroupKey: jest.fn(), plan: jest.fn(), save };
+
+  await expect(runPipeline(pass, rows, stages)).rejects.toThrow('save failed');
+  expect(isFirstSaveFinished).toBe(true);
+});
+
+test('notes past the limit are replaced by one warning', async () => {
+  jest.replaceProperty(LIMITS, 'importNotes', 2);
+  const unpricedRows = ROWS.slice(0, 5).map(row => ({
+    ...row,
+    Price: '',
+    Miles: 1,
+  }));
+  const { notes, warnings } = await owner.preview(unpricedRows);
+  expect(notes).toHaveLength(2);
+  expect(warnings).toEqual([expect.stringContaining('of the notes')]);
 });
 
 test('the preview shows the first changed rows, in file order', async () => {
@@ -100,4 +137,31 @@ test("an import leaves the search index's pending list empty", async () => {
       "select gin_clean_pending_list('vehicles_search') as pages",
     ),
   ).toEqual([{ pages: 0 }]);
+});
+
+describe("the pending list's limit", () => {
+  async function getLimit(db) {
+    const { rows } =
+      await sql`select current_setting('gin_pending_list_limit') as value`.execute(
+        db,
+      );
+    return rows[0].value;
+  }
+
+  test('is raised only in the transaction that defers the merge', async () => {
+    await server.db.transaction().execute(async trx => {
+      await deferPendingListMerge(trx);
+      expect(await getLimit(trx)).toBe('4MB');
+    });
+    expect(await getLimit(server.db)).toBe('128kB');
+  });
+
+  test('stays low for a role that may not merge on demand', async () => {
+    await server.db.transaction().execute(async trx => {
+      await sql`set local role pg_database_owner`.execute(trx);
+      await deferPendingListMerge(trx);
+      await mergePendingList(trx);
+      expect(await getLimit(trx)).toBe('128kB');
+    });
+  });
 });

@@ -1,16 +1,16 @@
 import { tooLarge } from './table';
 
-/** Yields `chunks`, and throws `tooLarge(limitName)` once they exceed `maxBytes`. */
+/** Yields `chunks`, and throws `tooLarge(limitDescription)` once they exceed `maxBytes`. */
 export async function* limitBytes(
   chunks: AsyncIterable<Buffer>,
   maxBytes: number,
-  limitName: string,
+  limitDescription: string,
 ) {
   let byteCount = 0;
   for await (const chunk of chunks) {
     byteCount += chunk.length;
     if (byteCount > maxBytes) {
-      throw tooLarge(limitName);
+      throw tooLarge(limitDescription);
     }
     yield chunk;
   }

@@ -29,6 +29,8 @@ export const tooLarge = (limit: string) =>
     `The file holds more than ${limit}. Split it, or leave out columns that aren't needed.`,
   );
 
+export const tooLargeForMemory = () => tooLarge('can be read at once');
+
 /** The filled rows of one sheet, refused as soon as they pass a limit. */
 export class Table {
   readonly rows: Row[] = [];

@@ -10,14 +10,14 @@ import { megabytes } from '../../http/upload';
 import { serverPath } from '../../paths';
 import { limitBytes } from './limitBytes';
 import { splitLines } from './splitLines';
-import { Table, tooLarge } from './table';
+import { Table, tooLarge, tooLargeForMemory } from './table';
 
 const READER_HEAP_LIMITS = [
   '--max-old-space-size=256',
   '--max-semi-space-size=2',
 ];
 const READER_TIMEOUT_MS = 60_000;
-const UNPACKED_LIMIT = `${megabytes(LIMITS.importUnpackedBytes)} once unpacked`;
+const MAX_UNPACKED_SIZE = megabytes(LIMITS.importUnpackedBytes);
 
 const notAWorkbook = () =>
   new Refusal(
@@ -25,7 +25,7 @@ const notAWorkbook = () =>
     "The file is damaged, or isn't an Excel workbook. Save it as .xlsx or CSV and try again.",
   );
 
-/** The reader process verifies that these sizes are true. */
+/** Checks the sizes in the zip's directory against the limits. The reader verifies them. */
 async function checkStatedSizes(bytes: Buffer) {
   const zip = await fromBufferPromise(bytes);
   if (zip.entryCount > LIMITS.importZipEntries) {
@@ -35,7 +35,7 @@ async function checkStatedSizes(bytes: Buffer) {
   for await (const entry of zip.eachEntry()) {
     total += entry.uncompressedSize;
     if (total > LIMITS.importUnpackedBytes) {
-      throw tooLarge(UNPACKED_LIMIT);
+      throw tooLarge(`${MAX_UNPACKED_SIZE} once unpacked`);
     }
   }
 }
@@ -51,7 +51,7 @@ async function runReader(bytes: Buffer): Promise<Buffer[]> {
   const output = limitBytes(
     reader.stdout,
     LIMITS.importUnpackedBytes,
-    UNPACKED_LIMIT,
+    `${MAX_UNPACKED_SIZE} of text in its cells`,
   );
   try {
     const [chunks] = await Promise.all([
@@ -60,7 +60,7 @@ async function runReader(bytes: Buffer): Promise<Buffer[]> {
       once(reader, 'close'),
     ]);
     if (reader.signalCode) {
-      throw tooLarge('can be read at once');
+      throw tooLargeForMemory();
     }
     if (reader.exitCode !== 0) {
       throw notAWorkbook();

@@ -11,6 +11,7 @@ import { emptyReport } from '../report';
 import {
   continueUpload,
   getUpload,
+  getUploadProgress,
   recentUploads,
   startUpload,
   type Step,
@@ -101,7 +102,7 @@ export const importPages: Routes = async (app, context) => {
     '/import/:id/progress',
     { ...FOR_SCRIPT, schema: { params: idParams } },
     async ({ member, params }) => {
-      const { status, progress } = await getUpload(
+      const { status, progress } = await getUploadProgress(
         db,
         member.dealershipId,
         params.id,

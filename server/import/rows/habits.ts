@@ -20,7 +20,7 @@ function sourcesFor(field: Field, { columns }: Layout): Source[] {
 }
 
 /** One unmistakable date or number settles how the whole file writes them. */
-export function habitsOf(
+export function detectHabits(
   layout: Layout,
   choices: Choices,
   lot: Lot,
