@@ -1,8 +1,8 @@
 import { LIMITS } from '@lotlight/domain/limits';
 import { addTradingDealership } from '../../test/faults/support/trade';
-import { mailCausedBy } from '../../test/support/mail';
 import { signInToOffice } from '../../test/support/office';
 import { serverForTests } from '../../test/support/testServer';
+import { resetCodeJob } from '../auth/recovery';
 import { GENERAL_JOBS, pruneJob } from '../jobs/tasks';
 import { sweepPhotosJob } from '../photos/sweep';
 
@@ -37,9 +37,7 @@ test('expired sessions, codes and keys are pruned, and live ones kept', async ()
   await query('update leads set inquired_at = now()');
   await owner.post('/auth/refresh', owner.tokens);
   await signInToOffice(server.url, owner.user);
-  await mailCausedBy(server.mailbox, email, () =>
-    owner.post('/auth/forgot-password', { email }),
-  );
+  await resetCodeJob.run(server.context, { email, askedAt: Date.now() });
 
   await pruneJob.run(server.context);
   expect(await tablesInUse()).toHaveLength(LAPSING.length);
