@@ -138,6 +138,16 @@ test('a price that fails to decode reports the encoding', async () => {
   ]);
 });
 
+test('a 16-digit stock number in a workbook keeps every digit', async () => {
+  const file = await workbook([
+    ['Stock', 'Model'],
+    [1234567890123456, 'Civic'],
+  ]);
+  expect(await valuesIn(file)).toMatchObject([
+    { stockNumber: '1234567890123456' },
+  ]);
+});
+
 test('a second sheet of cars is named', async () => {
   const { warnings } = await open(await workbook(TABLE, TABLE));
   expect(warnings).toEqual([expect.stringContaining('"Sheet 2" is not read')]);

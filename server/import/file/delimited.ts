@@ -35,7 +35,7 @@ function swallowsRows({ data, errors, meta }: Papa.ParseStepResult<string[]>) {
   );
 }
 
-/** The text with one kind of line end, pausing between chunks for other work. */
+/** Yields `text` with normalized line ends, and throws at a row over the length limit. */
 async function* evenLines(text: AsyncIterable<string>, table: Table) {
   let rowLength = 0;
   let endedInReturn = false;
@@ -44,6 +44,7 @@ async function* evenLines(text: AsyncIterable<string>, table: Table) {
     const start = endedInReturn && chunk.startsWith('\n') ? 1 : 0;
     endedInReturn = chunk.endsWith('\r');
     yield chunk.slice(start).replace(/\r\n?/g, '\n');
+    // Lets the parser consume the chunk, so that `table.rowsSeen` is current.
     await setImmediate();
     rowLength = table.rowsSeen > rowsBefore ? 0 : rowLength + chunk.length;
     if (rowLength > LIMITS.importRowLength) {

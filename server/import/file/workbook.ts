@@ -12,6 +12,7 @@ import { limitBytes } from './limitBytes';
 import { splitLines } from './splitLines';
 import { Table, tooLarge, tooLargeForMemory } from './table';
 
+// The first stops a sparse sheet; the second saves about 25 MB for a large workbook.
 const READER_HEAP_LIMITS = [
   '--max-old-space-size=256',
   '--max-semi-space-size=2',
